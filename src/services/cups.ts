@@ -1,0 +1,86 @@
+import { v4 as createId } from 'uuid';
+
+import { adjustStock, selectCupDefaults } from '../database/capsules';
+import { deleteCupRow, findCup, insertCups, updateCupRow } from '../database/cupLogs';
+import { selectSettings } from '../database/settings';
+import { calculateCostPerCup } from '../domain/cost';
+import { UserFacingError } from '../domain/errors';
+import { getDrankAt } from '../domain/logDate';
+import type { CupLog, LocalDate, Method } from '../domain/types';
+import { commitChange } from './commitChange';
+import { getNow, type ServiceContext } from './context';
+
+export interface LogCupOptions {
+  /** Defaults to the capsule's default method. */
+  method?: Method;
+  /** Defaults to today. */
+  date?: LocalDate;
+}
+
+/** Records one cup at the capsule's current cost, and takes a pod if there is one. */
+export function logCup(
+  context: ServiceContext,
+  capsuleId: string,
+  options: LogCupOptions = {},
+): CupLog {
+  const { database, platform } = context;
+  const now = getNow(context);
+  const drankAt = options.date ? getDrankAt(options.date, now) : now;
+  const { currencySymbol, soundOn } = selectSettings(database);
+
+  const loggedCup = commitChange(
+    context,
+    () => {
+      const capsule = selectCupDefaults(database, capsuleId);
+      const cup: CupLog = {
+        id: createId(),
+        capsuleId,
+        drankAt,
+        method: options.method ?? capsule.defaultMethod,
+        costMinor: calculateCostPerCup(capsule, currencySymbol),
+        createdAt: now,
+        stockDecremented: capsule.stock > 0,
+      };
+      insertCups(database, [cup]);
+      if (cup.stockDecremented) adjustStock(database, capsuleId, -1);
+      return cup;
+    },
+    capsuleId,
+  );
+
+  platform.device.playHaptic();
+  if (soundOn) platform.device.playCupSound();
+  return loggedCup;
+}
+
+/** Deletes a cup and returns its pod if it took one. Also the Undo; repeating it has no effect. */
+export function deleteCup(context: ServiceContext, id: string): void {
+  const { database } = context;
+  const cup = findCup(database, id);
+  if (!cup) return;
+  commitChange(
+    context,
+    () => {
+      deleteCupRow(database, id);
+      if (cup.stockDecremented) adjustStock(database, cup.capsuleId, 1);
+    },
+    cup.capsuleId,
+  );
+}
+
+export function updateCup(
+  context: ServiceContext,
+  id: string,
+  { drankAt, method }: Pick<CupLog, 'drankAt' | 'method'>,
+): void {
+  const cup = findCup(context.database, id);
+  if (!cup) throw new UserFacingError('This cup has been deleted.');
+  if (drankAt !== cup.drankAt && drankAt > getNow(context)) {
+    throw new UserFacingError('That time is still to come. Choose an earlier one.');
+  }
+  commitChange(
+    context,
+    () => updateCupRow(context.database, id, { drankAt, method }),
+    cup.capsuleId,
+  );
+}

@@ -1,0 +1,45 @@
+import { selectCupDefaults } from '../database/capsules';
+import { countCupsToReprice, updateCupCosts } from '../database/cupLogs';
+import { selectSettings } from '../database/settings';
+import { toInstant } from '../domain/calendar';
+import { calculateCostPerCup } from '../domain/cost';
+import type { LocalDate } from '../domain/types';
+import type { Database } from '../platform/database';
+import { commitChange } from './commitChange';
+import type { ServiceContext } from './context';
+
+/** A proposal to give logged cups the capsule's new cost per cup. The user decides. */
+export interface RepricingOffer {
+  capsuleId: string;
+  /** Null when the capsule has no restock left. */
+  costMinor: number | null;
+  /** Cups from this date on; null stands for all unpriced cups. */
+  sinceDate: LocalDate | null;
+  cupCount: number;
+}
+
+export function getCostPerCup(database: Database, capsuleId: string): number | null {
+  const { currencySymbol } = selectSettings(database);
+  return calculateCostPerCup(selectCupDefaults(database, capsuleId), currencySymbol);
+}
+
+/** Returns null when no cup would change. */
+export function buildRepricingOffer(
+  database: Database,
+  capsuleId: string,
+  sinceDate: LocalDate | null,
+): RepricingOffer | null {
+  const costMinor = getCostPerCup(database, capsuleId);
+  const since = sinceDate === null ? null : toInstant(sinceDate);
+  const cupCount = countCupsToReprice(database, { capsuleId, costMinor, since });
+  return cupCount === 0 ? null : { capsuleId, costMinor, sinceDate, cupCount };
+}
+
+export function applyRepricing(context: ServiceContext, offers: RepricingOffer[]): void {
+  commitChange(context, () => {
+    for (const { capsuleId, costMinor, sinceDate } of offers) {
+      const since = sinceDate === null ? null : toInstant(sinceDate);
+      updateCupCosts(context.database, { capsuleId, costMinor, since });
+    }
+  });
+}
