@@ -1,8 +1,8 @@
 import type { CupTotals, PurchaseTotals } from '../domain/cost';
 import type { CupUsage } from '../domain/forecast';
-import type { Capsule, TimeRange } from '../domain/types';
+import type { Capsule, Settings, TimeRange } from '../domain/types';
 import type { Database } from '../platform/database';
-import { insertRows, selectOne, updateRow } from './statements';
+import { insertRows, selectOne, updateRow, type StoredRow } from './statements';
 
 // prettier-ignore
 const COLUMNS = [
@@ -10,28 +10,51 @@ const COLUMNS = [
   'stock', 'alertDays', 'lastAlertAt', 'createdAt', 'sortIndex',
 ] as const;
 
+/** Leaves out the totals, which are derived and not part of a `Capsule`. */
+const SELECT_CAPSULES = `SELECT ${COLUMNS.join(', ')} FROM capsules`;
+
 /** The tile order. `createdAt` and `id` decide between equal indexes from a backup. */
 const TILE_ORDER = 'ORDER BY sortIndex, createdAt, id';
 
 export type CapsuleWithUsage = Capsule & CupUsage & CupTotals & PurchaseTotals;
 
-const SELECT_WITH_USAGE = `
-  SELECT capsules.*, cupCount, pricedCupCount, spendMinor, pods, pricePaidMinor,
-    (SELECT count(*) FROM cupLogs
-      WHERE capsuleId = capsules.id AND drankAt >= ? AND drankAt < ?) AS recentCupCount,
-    (SELECT min(drankAt) FROM cupLogs WHERE capsuleId = capsules.id) AS firstCupAt
-  FROM capsules JOIN capsuleTotals ON capsuleId = capsules.id`;
+/** What the alert check reads. It runs after each cup, and each selected column costs time. */
+export type AlertRow = CupUsage &
+  Pick<Capsule, 'id' | 'name' | 'status' | 'stock' | 'alertDays' | 'lastAlertAt'> &
+  Pick<StoredRow<Settings>, 'alertsOn'>;
+
+export type CupDefaults = Pick<Capsule, 'stock' | 'defaultMethod'> &
+  PurchaseTotals &
+  Pick<StoredRow<Settings>, 'currencySymbol' | 'soundOn'>;
+
+/** Selects `columns`, `recentCupCount` and `firstCupAt` of every capsule, or of the one with `id`. */
+function selectWithUsage<Row>(
+  database: Database,
+  columns: string,
+  { start, end }: TimeRange,
+  id?: string,
+): Row[] {
+  const sql = `
+    SELECT ${columns},
+      (SELECT count(*) FROM cupLogs
+        WHERE capsuleId = capsules.id AND drankAt >= ? AND drankAt < ?) AS recentCupCount,
+      (SELECT min(drankAt) FROM cupLogs WHERE capsuleId = capsules.id) AS firstCupAt
+    FROM capsules`;
+  return id === undefined
+    ? database.execute(`${sql} ${TILE_ORDER}`, [start, end])
+    : database.execute(`${sql} WHERE id = ?`, [start, end, id]);
+}
 
 export function insertCapsules(database: Database, capsules: Capsule[]): void {
   insertRows(database, 'capsules', COLUMNS, capsules);
 }
 
 export function selectCapsule(database: Database, id: string): Capsule {
-  return selectOne(database, 'SELECT * FROM capsules WHERE id = ?', [id]);
+  return selectOne(database, `${SELECT_CAPSULES} WHERE id = ?`, [id]);
 }
 
 export function selectCapsules(database: Database): Capsule[] {
-  return database.execute(`SELECT * FROM capsules ${TILE_ORDER}`);
+  return database.execute(`${SELECT_CAPSULES} ${TILE_ORDER}`);
 }
 
 /** Every capsule, or at most the one with `id`. `paceWindow` bounds `recentCupCount`. */
@@ -40,21 +63,25 @@ export function selectCapsulesWithUsage(
   paceWindow: TimeRange,
   id?: string,
 ): CapsuleWithUsage[] {
-  const { start, end } = paceWindow;
-  return id === undefined
-    ? database.execute(`${SELECT_WITH_USAGE} ${TILE_ORDER}`, [start, end])
-    : database.execute(`${SELECT_WITH_USAGE} WHERE capsules.id = ?`, [start, end, id]);
+  return selectWithUsage(database, '*', paceWindow, id);
 }
 
-/** What a new cup of the capsule is derived from. */
-export function selectCupDefaults(
+export function selectAlertRows(
   database: Database,
-  id: string,
-): Pick<Capsule, 'stock' | 'defaultMethod'> & PurchaseTotals {
+  paceWindow: TimeRange,
+  id?: string,
+): AlertRow[] {
+  const columns = `id, name, status, stock, alertDays, lastAlertAt, cupCount,
+    (SELECT alertsOn FROM settings) AS alertsOn`;
+  return selectWithUsage(database, columns, paceWindow, id);
+}
+
+/** Everything that logging a cup of the capsule depends on, in one statement. */
+export function selectCupDefaults(database: Database, id: string): CupDefaults {
   return selectOne(
     database,
-    `SELECT stock, defaultMethod, pods, pricePaidMinor
-     FROM capsules JOIN capsuleTotals ON capsuleId = id WHERE id = ?`,
+    `SELECT stock, defaultMethod, pods, pricePaidMinor, currencySymbol, soundOn
+     FROM capsules CROSS JOIN settings WHERE id = ?`,
     [id],
   );
 }

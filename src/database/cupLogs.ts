@@ -46,7 +46,7 @@ export function selectLatestCups(database: Database, capsuleId: string, limit: n
 }
 
 export function countAllCups(database: Database): number {
-  const sql = 'SELECT ifnull(sum(cupCount), 0) AS cupCount FROM capsuleTotals';
+  const sql = 'SELECT ifnull(sum(cupCount), 0) AS cupCount FROM capsules';
   return selectOne<{ cupCount: number }>(database, sql).cupCount;
 }
 
@@ -67,14 +67,14 @@ export function selectCupTotalsByCapsule(
   { start, end }: TimeRange,
 ): (CupTotals & { name: string; color: string })[] {
   return database.execute(
-    `SELECT name, color, cupCount, pricedCupCount, spendMinor
+    `SELECT name, color, totals.cupCount, totals.pricedCupCount, totals.spendMinor
      FROM (
        SELECT capsuleId, count(*) AS cupCount, count(costMinor) AS pricedCupCount,
          ifnull(sum(costMinor), 0) AS spendMinor
        FROM cupLogs INDEXED BY cupLogsByTime
        WHERE drankAt >= ? AND drankAt < ? GROUP BY capsuleId
-     ) JOIN capsules ON id = capsuleId
-     ORDER BY cupCount DESC, name, id`,
+     ) AS totals JOIN capsules ON id = capsuleId
+     ORDER BY totals.cupCount DESC, name, id`,
     [start, end],
   );
 }

@@ -4,13 +4,14 @@
  */
 export const MIGRATIONS: string[][] = [
   [
+    // The columns from `cupCount` on are totals that the triggers below maintain.
     `CREATE TABLE capsules (
       id TEXT PRIMARY KEY,
       name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 40),
       maker TEXT,
       type TEXT NOT NULL CHECK (type IN ('genuine', 'compatible')),
       defaultMethod TEXT NOT NULL REFERENCES methods,
-      color TEXT NOT NULL CHECK (length(color) = 7 AND color NOT GLOB '?*[^0-9A-F]*'),
+      color TEXT NOT NULL CHECK (color GLOB '#??????' AND color NOT GLOB '#*[^0-9A-F]*'),
       photoPath TEXT,
       status TEXT NOT NULL CHECK (status IN ('active', 'archived')),
       verdict TEXT NOT NULL CHECK (verdict IN ('rebuy', 'skip', 'none')),
@@ -18,7 +19,12 @@ export const MIGRATIONS: string[][] = [
       alertDays INTEGER NOT NULL CHECK (alertDays BETWEEN 1 AND 30),
       lastAlertAt INTEGER,
       createdAt INTEGER NOT NULL,
-      sortIndex INTEGER NOT NULL
+      sortIndex INTEGER NOT NULL,
+      cupCount INTEGER NOT NULL DEFAULT 0,
+      pricedCupCount INTEGER NOT NULL DEFAULT 0,
+      spendMinor INTEGER NOT NULL DEFAULT 0,
+      pods INTEGER NOT NULL DEFAULT 0,
+      pricePaidMinor INTEGER NOT NULL DEFAULT 0
     ) STRICT`,
     `CREATE TABLE methods (id TEXT PRIMARY KEY) STRICT, WITHOUT ROWID`,
     `INSERT INTO methods
@@ -78,55 +84,44 @@ export const MIGRATIONS: string[][] = [
       dataJson TEXT NOT NULL
     ) STRICT`,
 
-    // Triggers maintain these sums, so that no screen has to scan a capsule's whole history.
-    `CREATE TABLE capsuleTotals (
-      capsuleId TEXT PRIMARY KEY REFERENCES capsules ON DELETE CASCADE,
-      cupCount INTEGER NOT NULL DEFAULT 0,
-      pricedCupCount INTEGER NOT NULL DEFAULT 0,
-      spendMinor INTEGER NOT NULL DEFAULT 0,
-      pods INTEGER NOT NULL DEFAULT 0,
-      pricePaidMinor INTEGER NOT NULL DEFAULT 0
-    ) STRICT, WITHOUT ROWID`,
-    `CREATE TRIGGER capsuleInserted AFTER INSERT ON capsules BEGIN
-      INSERT INTO capsuleTotals (capsuleId) VALUES (new.id);
-    END`,
+    // With these totals, no screen has to scan a capsule's whole history.
     `CREATE TRIGGER cupInserted AFTER INSERT ON cupLogs BEGIN
-      UPDATE capsuleTotals SET
+      UPDATE capsules SET
         cupCount = cupCount + 1,
         pricedCupCount = pricedCupCount + (new.costMinor NOT NULL),
         spendMinor = spendMinor + ifnull(new.costMinor, 0)
-      WHERE capsuleId = new.capsuleId;
+      WHERE id = new.capsuleId;
     END`,
     `CREATE TRIGGER cupRepriced AFTER UPDATE OF costMinor ON cupLogs BEGIN
-      UPDATE capsuleTotals SET
+      UPDATE capsules SET
         pricedCupCount = pricedCupCount + (new.costMinor NOT NULL) - (old.costMinor NOT NULL),
         spendMinor = spendMinor + ifnull(new.costMinor, 0) - ifnull(old.costMinor, 0)
-      WHERE capsuleId = new.capsuleId;
+      WHERE id = new.capsuleId;
     END`,
     `CREATE TRIGGER cupDeleted AFTER DELETE ON cupLogs BEGIN
-      UPDATE capsuleTotals SET
+      UPDATE capsules SET
         cupCount = cupCount - 1,
         pricedCupCount = pricedCupCount - (old.costMinor NOT NULL),
         spendMinor = spendMinor - ifnull(old.costMinor, 0)
-      WHERE capsuleId = old.capsuleId;
+      WHERE id = old.capsuleId;
     END`,
     `CREATE TRIGGER restockInserted AFTER INSERT ON restocks BEGIN
-      UPDATE capsuleTotals SET
+      UPDATE capsules SET
         pods = pods + new.pods,
         pricePaidMinor = pricePaidMinor + new.pricePaidMinor
-      WHERE capsuleId = new.capsuleId;
+      WHERE id = new.capsuleId;
     END`,
     `CREATE TRIGGER restockUpdated AFTER UPDATE ON restocks BEGIN
-      UPDATE capsuleTotals SET
+      UPDATE capsules SET
         pods = pods + new.pods - old.pods,
         pricePaidMinor = pricePaidMinor + new.pricePaidMinor - old.pricePaidMinor
-      WHERE capsuleId = new.capsuleId;
+      WHERE id = new.capsuleId;
     END`,
     `CREATE TRIGGER restockDeleted AFTER DELETE ON restocks BEGIN
-      UPDATE capsuleTotals SET
+      UPDATE capsules SET
         pods = pods - old.pods,
         pricePaidMinor = pricePaidMinor - old.pricePaidMinor
-      WHERE capsuleId = old.capsuleId;
+      WHERE id = old.capsuleId;
     END`,
   ],
 ];

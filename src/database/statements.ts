@@ -49,10 +49,9 @@ export function insertRows<Column extends string>(
   for (let offset = 0; offset < rows.length; offset += ROWS_PER_INSERT) {
     const chunk = rows.slice(offset, offset + ROWS_PER_INSERT);
     const placeholders = chunk.map(() => rowPlaceholder).join(', ');
-    database.execute(
-      `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${placeholders}`,
-      chunk.flatMap((row) => columns.map((column) => toSqlValue(row[column]))),
-    );
+    const values: SqlValue[] = [];
+    for (const row of chunk) for (const column of columns) values.push(toSqlValue(row[column]));
+    database.execute(`INSERT INTO ${table} (${columns.join(', ')}) VALUES ${placeholders}`, values);
   }
 }
 
@@ -66,6 +65,7 @@ export function updateRow(
   const entries = Object.entries(changes).filter(
     (entry): entry is [string, FieldValue] => entry[1] !== undefined,
   );
+  if (entries.length === 0) return;
   const sql = `UPDATE ${table} SET ${entries.map(([column]) => `${column} = ?`).join(', ')}`;
   const values = entries.map(([, value]) => toSqlValue(value));
   if (id === undefined) database.execute(sql, values);

@@ -1,5 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-
 import type { Instant, LocalDate, TimeRange } from './types';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
@@ -8,10 +6,14 @@ function padNumber(value: number, length: number): string {
   return String(value).padStart(length, '0');
 }
 
+function formatLocalDate(year: number, monthIndex: number, day: number): LocalDate {
+  return `${padNumber(year, 4)}-${padNumber(monthIndex + 1, 2)}-${padNumber(day, 2)}`;
+}
+
 /** The calendar date of `time` in the device's zone. */
 export function toLocalDate(time: Instant | Date): LocalDate {
   const date = new Date(time);
-  return `${padNumber(date.getFullYear(), 4)}-${padNumber(date.getMonth() + 1, 2)}-${padNumber(date.getDate(), 2)}`;
+  return formatLocalDate(date.getFullYear(), date.getMonth(), date.getDate());
 }
 
 /** The wall-clock time of `time` in the device's zone, as `HH:MM`. */
@@ -27,8 +29,10 @@ export function toInstant(date: LocalDate, hour = 0, minute = 0): Instant {
   return new Date(year, monthIndex, Number(date.slice(8, 10)), hour, minute).getTime();
 }
 
+/** `date` parses as UTC, where days are equally long, so the result is the same in every zone. */
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(toInstant(date, 12), dayCount));
+  const shifted = new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY);
+  return formatLocalDate(shifted.getUTCFullYear(), shifted.getUTCMonth(), shifted.getUTCDate());
 }
 
 /** The number of calendar days from `from` to `to`. Both parse as UTC, where days are equally long. */
@@ -43,5 +47,5 @@ export function getDateRange(firstDate: LocalDate, lastDate: LocalDate = firstDa
 
 /** True when `text` is `YYYY-MM-DD` and that date exists. */
 export function isLocalDate(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && toLocalDate(toInstant(text, 12)) === text;
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && shiftDate(text, 0) === text;
 }

@@ -1,5 +1,4 @@
-import { selectCapsulesWithUsage, updateCapsuleRow } from '../database/capsules';
-import { selectSettings } from '../database/settings';
+import { selectAlertRows, updateCapsuleRow } from '../database/capsules';
 import { composeAlert, decideAlert, isAlertPending, type AlertSubject } from '../domain/alerts';
 import { forecastStock, getPaceWindow } from '../domain/forecast';
 import { getNow, getToday, type ServiceContext } from './context';
@@ -36,8 +35,7 @@ async function reconcileAlerts(context: ServiceContext, capsuleId?: string): Pro
   const scheduledIds = await notifications.listScheduledIds();
 
   const today = getToday(context);
-  const canNotify = hasPermission && selectSettings(database).alertsOn;
-  const capsules = selectCapsulesWithUsage(database, getPaceWindow(today), capsuleId);
+  const capsules = selectAlertRows(database, getPaceWindow(today), capsuleId);
   const deletedIds = scheduledIds
     .filter((id) => capsuleId === undefined || id === capsuleId)
     .filter((id) => !capsules.some((capsule) => capsule.id === id));
@@ -45,6 +43,7 @@ async function reconcileAlerts(context: ServiceContext, capsuleId?: string): Pro
   for (const id of deletedIds) await notifications.cancel(id).catch(reportFailure);
   for (const capsule of capsules) {
     const subject = { ...capsule, forecast: forecastStock(capsule, today) };
+    const canNotify = hasPermission && capsule.alertsOn === 1;
     const isScheduled = scheduledIds.includes(capsule.id);
     await reconcileCapsule(context, subject, canNotify, isScheduled).catch(reportFailure);
   }
@@ -60,4 +59,18 @@ function reportFailure(error: unknown): void {
  */
 export function syncLowStockAlerts(context: ServiceContext, capsuleId?: string): Promise<void> {
   return context.alertQueue.enqueue(() => reconcileAlerts(context, capsuleId)).catch(reportFailure);
+}
+
+/**
+ * Cancels every scheduled notification, then synchronizes. After a restore, a notification of the
+ * replaced data would otherwise pass for an alert that the system is about to deliver.
+ */
+export function rebuildLowStockAlerts(context: ServiceContext): Promise<void> {
+  const { notifications } = context.platform;
+  context.alertQueue
+    .enqueue(async () => {
+      for (const id of await notifications.listScheduledIds()) await notifications.cancel(id);
+    })
+    .catch(reportFailure);
+  return syncLowStockAlerts(context);
 }

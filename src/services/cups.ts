@@ -2,7 +2,6 @@ import { v4 as createId } from 'uuid';
 
 import { adjustStock, selectCupDefaults } from '../database/capsules';
 import { deleteCupRow, findCup, insertCups, updateCupRow } from '../database/cupLogs';
-import { selectSettings } from '../database/settings';
 import { calculateCostPerCup } from '../domain/cost';
 import { UserFacingError } from '../domain/errors';
 import { getDrankAt } from '../domain/logDate';
@@ -26,31 +25,29 @@ export function logCup(
   const { database, platform } = context;
   const now = getNow(context);
   const drankAt = options.date ? getDrankAt(options.date, now) : now;
-  const { currencySymbol, soundOn } = selectSettings(database);
+  const defaults = selectCupDefaults(database, capsuleId);
+  const cup: CupLog = {
+    id: createId(),
+    capsuleId,
+    drankAt,
+    method: options.method ?? defaults.defaultMethod,
+    costMinor: calculateCostPerCup(defaults, defaults.currencySymbol),
+    createdAt: now,
+    stockDecremented: defaults.stock > 0,
+  };
 
-  const loggedCup = commitChange(
+  commitChange(
     context,
     () => {
-      const capsule = selectCupDefaults(database, capsuleId);
-      const cup: CupLog = {
-        id: createId(),
-        capsuleId,
-        drankAt,
-        method: options.method ?? capsule.defaultMethod,
-        costMinor: calculateCostPerCup(capsule, currencySymbol),
-        createdAt: now,
-        stockDecremented: capsule.stock > 0,
-      };
       insertCups(database, [cup]);
       if (cup.stockDecremented) adjustStock(database, capsuleId, -1);
-      return cup;
     },
     capsuleId,
   );
 
   platform.device.playHaptic();
-  if (soundOn) platform.device.playCupSound();
-  return loggedCup;
+  if (defaults.soundOn) platform.device.playCupSound();
+  return cup;
 }
 
 /** Deletes a cup and returns its pod if it took one. Also the Undo; repeating it has no effect. */

@@ -1,6 +1,5 @@
 import { selectCupDefaults } from '../database/capsules';
 import { countCupsToReprice, updateCupCosts } from '../database/cupLogs';
-import { selectSettings } from '../database/settings';
 import { toInstant } from '../domain/calendar';
 import { calculateCostPerCup } from '../domain/cost';
 import type { LocalDate } from '../domain/types';
@@ -19,8 +18,8 @@ export interface RepricingOffer {
 }
 
 export function getCostPerCup(database: Database, capsuleId: string): number | null {
-  const { currencySymbol } = selectSettings(database);
-  return calculateCostPerCup(selectCupDefaults(database, capsuleId), currencySymbol);
+  const defaults = selectCupDefaults(database, capsuleId);
+  return calculateCostPerCup(defaults, defaults.currencySymbol);
 }
 
 /** Returns null when no cup would change. */
