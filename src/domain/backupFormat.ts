@@ -45,6 +45,8 @@ export class InvalidBackupError extends UserFacingError {
 
 const INSTANT_FIELDS = new Set(['exportedAt', 'createdAt', 'lastAlertAt', 'drankAt', 'updatedAt']);
 const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+/** The instants that `toISOString` writes with a four-digit year, so that they parse again. */
+const INSTANT_RANGE = { min: Date.UTC(1000, 0, 1), max: Date.UTC(10_000, 0, 1) - 1 };
 const PLAIN_FILE_NAME = /^(?!\.{1,2}$)[^/\\\p{Cc}]{1,200}$/u;
 
 function createRangeSchema({ min, max }: IntegerRange): v.GenericSchema<number> {
@@ -70,7 +72,7 @@ const instantSchema = v.pipe(
   // Date.parse turns 30 February into a day in March. Every month has the days before the 29th.
   v.check((text) => text.slice(8, 10) < '29' || isLocalDate(text.slice(0, 10))),
   v.transform(Date.parse),
-  v.finite(),
+  createRangeSchema(INSTANT_RANGE),
 );
 
 const capsuleSchema = v.object({

@@ -1,4 +1,4 @@
-import { countDaysBetween, shiftDate, toInstant } from './calendar';
+import { countDaysBetween, shiftDate, toLocalTime } from './calendar';
 import { pluralize } from './labels';
 import { formatAmount, formatMoney, getSymbolLayout, groupDigits } from './money';
 import type { Instant, LocalDate } from './types';
@@ -9,6 +9,8 @@ export interface LocalePreferences {
   groupSeparator: string;
   uses24HourClock: boolean;
 }
+
+const ARBITRARY_DATE = '2001-01-15';
 
 const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'short' },
@@ -57,14 +59,35 @@ export function createFormatter(preferences: LocalePreferences, currencySymbol: 
   // Constructing an Intl.DateTimeFormat costs far more than using one.
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
-  function formatInstant(time: Instant, key: string, options: Intl.DateTimeFormatOptions): string {
-    const dateFormat = dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  /**
+   * Formats wall-clock fields as UTC. A format in the device's zone keeps the zone in which it was
+   * constructed, and would be wrong after the user travels.
+   */
+  function formatWallClock(
+    date: LocalDate,
+    time: string,
+    key: string,
+    options: Intl.DateTimeFormatOptions,
+  ): string {
+    const dateFormat =
+      dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
     dateFormats.set(key, dateFormat);
-    return dateFormat.format(time);
+    return dateFormat.format(Date.parse(`${date}T${time}Z`));
   }
 
   function formatDate(date: LocalDate, style: DateStyle): string {
-    return formatInstant(toInstant(date, 12), style, DATE_STYLES[style]);
+    return formatWallClock(date, '12:00', style, DATE_STYLES[style]);
+  }
+
+  function formatTime(time: Instant): string {
+    const options = { hour: hourDigits, minute: '2-digit', hourCycle } as const;
+    return formatWallClock(ARBITRARY_DATE, toLocalTime(time), 'time', options);
+  }
+
+  function formatHour(hour: number): string {
+    const time = `${String(hour).padStart(2, '0')}:00`;
+    if (uses24HourClock) return time;
+    return formatWallClock(ARBITRARY_DATE, time, 'hour', { hour: 'numeric', hourCycle });
   }
 
   function formatShortDate(date: LocalDate, today: LocalDate): string {
@@ -80,18 +103,14 @@ export function createFormatter(preferences: LocalePreferences, currencySymbol: 
     formatDate,
     formatShortDate,
     formatDecimal,
+    formatTime,
+    formatHour,
     formatMoney: (amountMinor) => formatMoney(amountMinor, moneyStyle),
     formatMoneyInput: (amountMinor) => formatAmount(amountMinor, currencySymbol, decimalSeparator),
     formatInteger: (value) => groupDigits(value, groupSeparator),
     formatCount: (count, noun) => `${groupDigits(count, groupSeparator)} ${pluralize(count, noun)}`,
     formatSignedPercent: (percent) =>
       `${percent < 0 ? '−' : '+'}${formatDecimal(Math.abs(percent))}%`,
-    formatTime: (time) =>
-      formatInstant(time, 'time', { hour: hourDigits, minute: '2-digit', hourCycle }),
-    formatHour: (hour) =>
-      uses24HourClock
-        ? `${String(hour).padStart(2, '0')}:00`
-        : formatInstant(toInstant('2001-01-15', hour), 'hour', { hour: 'numeric', hourCycle }),
     formatRelativeDate: (date, today) => {
       if (date === today) return 'Today';
       if (date === shiftDate(today, -1)) return 'Yesterday';

@@ -25,11 +25,15 @@ export type CapsuleChanges = Omit<CapsuleInput, 'stock' | 'podsPerPack' | 'packP
   stock?: number;
 };
 
-function assertColorAllowed(context: ServiceContext, color: string, currentColor?: string): void {
-  if (color === currentColor || isPresetColor(color)) return;
-  if (!selectSettings(context.database).unlocked) {
+/** Returns `hex` in upper case, as it is stored. Throws for a new custom color while locked. */
+function resolveColor(context: ServiceContext, hex: string, currentColor?: string): string {
+  const color = hex.toUpperCase();
+  const isAllowed =
+    color === currentColor || isPresetColor(color) || selectSettings(context.database).unlocked;
+  if (!isAllowed) {
     throw new UserFacingError('Custom colors need the unlock. Choose one of the eight colors.');
   }
+  return color;
 }
 
 /** Resolves to the new capsule's id. A pack price becomes its first restock, within `input.stock`. */
@@ -39,11 +43,11 @@ export function createCapsule(context: ServiceContext, input: CapsuleInput): Pro
   const id = createId();
 
   function insertCapsule(photoPath: string | null): string {
-    assertColorAllowed(context, fields.color);
     insertCapsules(database, [
       {
         ...fields,
         id,
+        color: resolveColor(context, fields.color),
         photoPath,
         status: 'active',
         verdict: 'none',
@@ -76,12 +80,12 @@ export function updateCapsule(
   changes: CapsuleChanges,
 ): Promise<void> {
   const { database } = context;
-  const { name, maker, type, defaultMethod, color, stock, alertDays } = changes;
-  const fields = { name, maker, type, defaultMethod, color, stock, alertDays };
+  const { name, maker, type, defaultMethod, stock, alertDays } = changes;
+  const fields = { name, maker, type, defaultMethod, stock, alertDays };
 
   function writeChanges(photoPath: string | null | undefined): void {
-    assertColorAllowed(context, color, selectCapsule(database, id).color);
-    updateCapsuleRow(database, id, { ...fields, photoPath });
+    const color = resolveColor(context, changes.color, selectCapsule(database, id).color);
+    updateCapsuleRow(database, id, { ...fields, color, photoPath });
   }
 
   return commitWithPhoto(context, changes.photo, (photoPath) =>

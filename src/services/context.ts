@@ -25,10 +25,20 @@ export interface ServiceContext {
   alertQueue: TaskQueue;
   /** Serializes file work, so that a cleanup never sees a photo that is not committed yet. */
   fileQueue: TaskQueue;
+  /** The id of the only `PendingRestore` that can still be applied. */
+  pendingRestoreId: string | null;
 }
 
 export type OpenResult =
   { status: 'ready'; context: ServiceContext } | { status: 'newerDatabase' | 'failed' };
+
+function closeAfterFailure(database: Database | undefined): void {
+  try {
+    database?.close();
+  } catch (error) {
+    console.warn('Closing the database failed', error);
+  }
+}
 
 /** Opens and migrates the database. A failure leaves the file as it is. */
 export function openServiceContext(platform: Platform): OpenResult {
@@ -40,7 +50,7 @@ export function openServiceContext(platform: Platform): OpenResult {
     ensureSettings(database, getInitialCurrencySymbol(currencyCode, currencySymbol));
   } catch (error) {
     console.warn('Opening the database failed', error);
-    database?.close();
+    closeAfterFailure(database);
     return { status: error instanceof NewerDatabaseError ? 'newerDatabase' : 'failed' };
   }
   const context: ServiceContext = {
@@ -49,6 +59,7 @@ export function openServiceContext(platform: Platform): OpenResult {
     state: createStore<ServiceState>(() => ({ revision: 0, hasNotificationPermission: null })),
     alertQueue: createTaskQueue(),
     fileQueue: createTaskQueue(),
+    pendingRestoreId: null,
   };
   return { status: 'ready', context };
 }

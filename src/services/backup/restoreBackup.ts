@@ -14,6 +14,7 @@ import { updateSettingsRow } from '../../database/settings';
 import { parseBackupJson, serializeBackup, type BackupData } from '../../domain/backupFormat';
 import { UserFacingError } from '../../domain/errors';
 import { archiveCapsulesOverLimit } from '../activeLimit';
+import { rebuildLowStockAlerts } from '../alerts';
 import { commitChange } from '../commitChange';
 import { getNow, type ServiceContext } from '../context';
 import { getPhotoDirectory, removeOrphanedPhotos } from '../photos';
@@ -26,8 +27,9 @@ export interface DataCounts {
   cupCount: number;
 }
 
-/** Validated data that awaits the user's confirmation. Pass it to `restoreBackup` or discard it. */
+/** Validated data that awaits the user's confirmation. Pass it to `restoreBackup` once, or discard it. */
 export interface PendingRestore extends BackupContents {
+  id: string;
   isUndo: boolean;
   currentCounts: DataCounts;
   restoredCounts: DataCounts;
@@ -41,12 +43,15 @@ export interface RestoreReport {
 }
 
 function buildPendingRestore(
-  { database }: ServiceContext,
+  context: ServiceContext,
   contents: BackupContents,
   isUndo: boolean,
 ): PendingRestore {
+  const { database } = context;
+  context.pendingRestoreId = createId();
   return {
     ...contents,
+    id: context.pendingRestoreId,
     isUndo,
     currentCounts: {
       capsuleCount: selectCapsules(database).length,
@@ -73,6 +78,7 @@ export async function prepareRestore(
   context: ServiceContext,
   zipPath: string,
 ): Promise<PendingRestore> {
+  context.pendingRestoreId = null;
   try {
     const contents = await context.fileQueue.enqueue(() => readArchive(context, zipPath));
     return buildPendingRestore(context, contents, false);
@@ -98,6 +104,7 @@ export function prepareSnapshotRestore(context: ServiceContext): PendingRestore 
 }
 
 export function discardPendingRestore(context: ServiceContext): Promise<void> {
+  context.pendingRestoreId = null;
   return removeStagingFiles(context, 'restore');
 }
 
@@ -141,6 +148,7 @@ async function replaceData(
     updateInstallationRow(context.database, { photoDirectoryName });
     return archiveCapsulesOverLimit(context.database);
   });
+  void rebuildLowStockAlerts(context);
   return { archivedNames, missingPhotoNames: capsulesWithoutPhoto.map((capsule) => capsule.name) };
 }
 
@@ -153,6 +161,11 @@ export async function restoreBackup(
   context: ServiceContext,
   pending: PendingRestore,
 ): Promise<RestoreReport> {
+  // A second run would overwrite the snapshot, or find that the staged photos are gone.
+  if (pending.id !== context.pendingRestoreId) {
+    throw new UserFacingError('This restore has already ended. Start it again');
+  }
+  context.pendingRestoreId = null;
   try {
     return await context.fileQueue.enqueue(() => replaceData(context, pending));
   } finally {
