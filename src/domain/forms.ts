@@ -103,7 +103,10 @@ export const ratingFormSchema: v.GenericSchema<RatingInput> = v.object({
   method: v.picklist(METHODS),
   stars: v.pipe(
     v.number(),
-    v.minValue(STARS_RANGE.min, `Choose ${STARS_RANGE.min} to ${STARS_RANGE.max} stars.`),
+    v.check(
+      (stars) => stars >= STARS_RANGE.min && stars <= STARS_RANGE.max,
+      `Choose ${STARS_RANGE.min} to ${STARS_RANGE.max} stars.`,
+    ),
   ),
   note: createTextSchema(MAX_NOTE_LENGTH),
 });

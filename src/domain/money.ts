@@ -15,9 +15,11 @@ export interface MoneyStyle {
 
 const NO_BREAK_SPACE = '\u00A0';
 /** A currency sign such as "€" or "R$", or an ISO code, before or after the number. */
-const CURRENCY_AFFIX = /^([A-Z]{0,2}\p{Sc}|[A-Z]{3})|(\p{Sc}|[A-Z]{3})$/gu;
+const CURRENCY_AFFIX = /^([A-Z]{0,2}\p{Sc}|[A-Z]{3})|(\p{Sc}|[A-Z]{3}|[円원元])$/gu;
 /** The fraction, which is a dash in "4,-". */
 const FRACTION_SUFFIX = /([.,])(\d{0,2}|[-–])$/;
+/** Three or more digits after a separator that can be the decimal one. */
+const LONG_FRACTION = /(^\d*[.,]|,\d+\.|\.\d+,)\d{3,}$/;
 /** Digits in groups of three, or of two before the last as in India, with one separator. */
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([., '’])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 
@@ -34,7 +36,7 @@ export function parseMoney(input: string, currencySymbol: string): MoneyParseRes
   const isDecimalCurrency = hasDecimals(currencySymbol);
   if (text === '') return { error: 'Enter a price. 0 is fine if it was free.' };
   if (/^[-−–]/.test(text)) return { error: 'A price cannot be negative.' };
-  if (isDecimalCurrency && /^\d*[.,]\d{3,}$/.test(text)) {
+  if (isDecimalCurrency && LONG_FRACTION.test(text)) {
     return { error: `“${text}” is unclear. Use at most 2 decimals and no thousands separator.` };
   }
 

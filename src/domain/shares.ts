@@ -19,15 +19,21 @@ export interface ShareSlice {
   percent: number;
 }
 
-/** Replaces each color that resembles an earlier one by a preset that no slice uses. */
+/**
+ * Replaces each color that resembles an earlier one by a preset. A preset that no later slice has
+ * is preferred, so that those slices keep their colors.
+ */
 function assignDistinctColors(shares: CapsuleShare[]): CapsuleShare[] {
-  const assigned: CapsuleShare[] = [];
-  for (const share of shares) {
-    const isTaken = assigned.some((other) => areColorsSimilar(other.color, share.color));
-    const usedColors = [...shares, ...assigned].map((other) => other.color);
-    assigned.push(isTaken ? { ...share, color: findUnusedPreset(usedColors) } : share);
-  }
-  return assigned;
+  const ownColors = shares.map((share) => share.color);
+  const assignedColors: string[] = [];
+  const isDistinct = (color: string): boolean =>
+    !assignedColors.some((other) => areColorsSimilar(other, color));
+  return shares.map((share) => {
+    const preferredColors = [share.color, findUnusedPreset([...ownColors, ...assignedColors])];
+    const color = preferredColors.find(isDistinct) ?? findUnusedPreset(assignedColors);
+    assignedColors.push(color);
+    return { ...share, color };
+  });
 }
 
 /** `shares` is sorted by `cupCount`, highest first. "Other" never stands for a single capsule. */

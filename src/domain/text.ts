@@ -13,7 +13,9 @@ export function normalizeLine(text: string): string {
 
 /** Converts full-width, Arabic and Persian digits and separators to ASCII, and trims. */
 export function normalizeNumber(text: string): string {
-  return normalizeLine(text.normalize('NFKC'))
+  // NFKC on the whole text would also turn "4²" into "42".
+  return normalizeLine(text)
+    .replace(/[\uFF00-\uFFEF]/g, (character) => character.normalize('NFKC'))
     .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/\u066B/g, '.')
     .replace(/\u066C/g, ' ');
