@@ -9,6 +9,7 @@ const DEVICE_ONLY_LIBRARIES = {
     '@notifee/react-native',
     '@react-native-documents/picker',
     'expo-application',
+    'expo-file-system',
     'expo-haptics',
     'expo-localization',
     'expo-splash-screen',

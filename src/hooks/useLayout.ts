@@ -1,0 +1,27 @@
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING, TAB_BAR_HEIGHT, TAB_BAR_INSET } from '../theme/tokens';
+import { useEnvironment } from './appContext';
+
+/** The content width of a 320 dp screen is 280; below this, in text-scaled dp, rows stack. */
+const MIN_ROW_WIDTH = 240;
+
+/** The width between the screen paddings. */
+export function useContentWidth(): number {
+  return useSafeAreaFrame().width - 2 * SPACING.screen;
+}
+
+/** True when the text is so large for the screen that side-by-side parts must stack. */
+export function useIsStacked(): boolean {
+  return useContentWidth() / useEnvironment().fontScale < MIN_ROW_WIDTH;
+}
+
+/** The distance from the bottom of the screen to the bottom of the tab bar. */
+export function useTabBarOffset(): number {
+  return Math.max(useSafeAreaInsets().bottom, TAB_BAR_INSET);
+}
+
+/** The distance from the bottom of the screen to the snackbar, above the tab bar or a footer. */
+export function useSnackbarOffset(): number {
+  return useTabBarOffset() + TAB_BAR_HEIGHT + SPACING.md;
+}
