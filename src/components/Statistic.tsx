@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADII, SHADOWS, SPACING } from '../theme/tokens';
+import { createThemedStyles } from '../theme/useTheme';
+import { Text } from './Text';
+
+interface StatisticProps {
+  label: string;
+  value: string;
+  /** True when `value` is a phrase instead of a figure. */
+  isPhrase?: boolean;
+  isWarning?: boolean;
+  /** `inset` sits on a hero card, `card` on the screen's background. */
+  surface?: 'inset' | 'card';
+}
+
+export function Statistic({
+  label,
+  value,
+  isPhrase,
+  isWarning,
+  surface = 'inset',
+}: StatisticProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.statistic, styles[surface]]}
+    >
+      <Text
+        variant={isPhrase ? 'labelLarge' : 'headlineSmall'}
+        color={isWarning ? 'error' : 'text'}
+        style={isPhrase && styles.phrase}
+      >
+        {value}
+      </Text>
+      <Text variant="bodySmall" color="mutedText">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Statistics of about equal width. One that needs more room moves to the next line. */
+export function StatisticRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().row}>{children}</View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  statistic: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    justifyContent: 'flex-end',
+    padding: SPACING.md,
+    borderRadius: RADII.inset,
+  },
+  inset: { backgroundColor: colors.inset },
+  card: { backgroundColor: colors.card, boxShadow: SHADOWS.card },
+  phrase: { paddingVertical: SPACING.xs },
+}));

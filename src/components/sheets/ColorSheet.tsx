@@ -1,0 +1,65 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
+import * as v from 'valibot';
+
+import { parseHexColor } from '../../domain/colors';
+import { hexColorSchema } from '../../domain/inputSchemas';
+import type { SheetProps } from '../../hooks/sheetTypes';
+import { MIN_TOUCH_TARGET, RADII, SPACING } from '../../theme/tokens';
+import { Button } from '../Button';
+import { CapsuleDrawing } from '../CapsuleDrawing';
+import { TextField } from '../TextField';
+import { footerStyles, SheetLayout } from './SheetLayout';
+
+const colorFormSchema = v.object({ hex: hexColorSchema });
+
+export function ColorSheet({ params, close }: SheetProps<'color'>): ReactElement {
+  const { control, handleSubmit, setValue } = useForm({
+    defaultValues: { hex: params.color },
+    resolver: valibotResolver(colorFormSchema),
+  });
+  const color = parseHexColor(useWatch({ control, name: 'hex' })) ?? params.color;
+  return (
+    <SheetLayout
+      title="Custom color"
+      footer={
+        <Button
+          label="Use this color"
+          style={footerStyles.button}
+          onPress={handleSubmit(({ hex }) => close(hex))}
+        />
+      }
+    >
+      <ColorPicker
+        value={color}
+        sliderThickness={MIN_TOUCH_TARGET}
+        thumbSize={32}
+        boundedThumb
+        style={styles.picker}
+        onCompleteJS={({ hex }) =>
+          setValue('hex', hex.slice(0, 7).toUpperCase(), { shouldValidate: true })
+        }
+      >
+        <Panel1 style={styles.panel} />
+        <HueSlider style={styles.slider} />
+      </ColorPicker>
+      <TextField
+        control={control}
+        name="hex"
+        label="Hex color"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        trailing={<CapsuleDrawing color={color} size={36} />}
+      />
+    </SheetLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: SPACING.md },
+  panel: { height: 160, borderRadius: RADII.card },
+  slider: { borderRadius: RADII.pill },
+});

@@ -1,0 +1,100 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import type { Method } from '../../domain/types';
+import { useAppNavigation, useSheets } from '../../hooks/appContext';
+import { useLogCup } from '../../hooks/useLogCup';
+import { MIN_TOUCH_TARGET, PRESSED_OPACITY, SPACING } from '../../theme/tokens';
+import type { CapsuleAppearance } from '../CapsulePicture';
+import { CapsuleTile } from '../CapsuleTile';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+
+const LONG_PRESS_DELAY_MS = 400;
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'activate' },
+  { name: 'longpress', label: 'Choose a method' },
+];
+
+/** Primitive values only, so that logging a cup re-renders no other tile. */
+interface LogTileProps extends CapsuleAppearance {
+  id: string;
+  name: string;
+  defaultMethod: Method;
+  stock: number;
+  isLow: boolean;
+  width: number;
+}
+
+export const LogTile = memo(function LogTile(props: LogTileProps): ReactElement {
+  const { id, name, defaultMethod, stock, isLow, color, photoUri, width } = props;
+  const navigation = useAppNavigation();
+  const { openSheet } = useSheets();
+  const logCup = useLogCup();
+  const scale = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  async function logAndPulse(method?: Method): Promise<void> {
+    if (!(await logCup(id, name, method))) return;
+    // Reanimated skips the animation under Reduce Motion.
+    scale.set(withSequence(withTiming(1.07, { duration: 110 }), withTiming(1, { duration: 180 })));
+  }
+
+  async function chooseMethod(): Promise<void> {
+    const method = await openSheet('method', { capsuleName: name, defaultMethod });
+    if (method) await logAndPulse(method);
+  }
+
+  return (
+    <Animated.View style={[{ width }, pulseStyle]}>
+      <Pressable
+        accessibilityRole="button"
+        accessibilityLabel={`Log ${name}, ${stock} in stock${isLow ? ', running low' : ''}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'longpress' ? chooseMethod() : logAndPulse()
+        }
+        delayLongPress={LONG_PRESS_DELAY_MS}
+        onPress={() => logAndPulse()}
+        onLongPress={chooseMethod}
+        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      >
+        <CapsuleTile
+          name={name}
+          color={color}
+          photoUri={photoUri}
+          stock={stock}
+          hasWarning={isLow || stock === 0}
+        />
+      </Pressable>
+      <Touchable
+        label={`Open ${name}`}
+        onPress={() => navigation.navigate('CapsuleDetail', { capsuleId: id })}
+        style={styles.cornerButton}
+      >
+        <Icon name="ellipsis" color="mutedText" />
+      </Touchable>
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  target: { flexGrow: 1 },
+  pressed: { opacity: PRESSED_OPACITY },
+  cornerButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'flex-end',
+    padding: SPACING.sm + 1,
+  },
+});
