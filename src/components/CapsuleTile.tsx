@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useEnvironment } from '../hooks/appContext';
 import { getTint } from '../theme/colors';
 import { RADII, SPACING } from '../theme/tokens';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
-import { CapsulePicture, type CapsuleAppearance } from './CapsulePicture';
+import { CapsuleDrawing } from './CapsuleDrawing';
+import { CapsulePhoto, type CapsuleAppearance } from './CapsulePhoto';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export const TILE_MIN_HEIGHT = 116;
+const DRAWING_SIZE = 52;
+const BADGE_HEIGHT = 24;
 
-export interface CapsuleTileProps extends CapsuleAppearance {
+interface CapsuleTileProps extends CapsuleAppearance {
   name: string;
   stock: number;
   hasWarning: boolean;
@@ -26,18 +30,27 @@ export function CapsuleTile({
 }: CapsuleTileProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const pictureHeight = DRAWING_SIZE + SPACING.xs + BADGE_HEIGHT * useEnvironment().fontScale;
   return (
     <View style={[styles.tile, { backgroundColor: getTint(color, colors) }]}>
+      <View style={[styles.picture, { height: pictureHeight }]}>
+        <CapsulePhoto
+          color={color}
+          photoUri={photoUri}
+          radius={RADII.tile - SPACING.xs}
+          style={styles.photo}
+          fallback={<CapsuleDrawing color={color} size={DRAWING_SIZE} />}
+        />
+      </View>
+      <View style={styles.name}>
+        <Text variant="labelLarge" isCentered numberOfLines={2}>
+          {name}
+        </Text>
+      </View>
       <View style={[styles.badge, hasWarning && styles.warningBadge]}>
         {hasWarning && <Icon name="alert" size={12} color="onError" />}
         <Text variant="labelMedium" color={hasWarning ? 'onError' : 'text'}>
           {stock}
-        </Text>
-      </View>
-      <CapsulePicture color={color} photoUri={photoUri} size={52} />
-      <View style={styles.name}>
-        <Text variant="labelLarge" isCentered numberOfLines={2}>
-          {name}
         </Text>
       </View>
     </View>
@@ -45,29 +58,28 @@ export function CapsuleTile({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tile: {
+  tile: { flexGrow: 1, minHeight: TILE_MIN_HEIGHT, padding: SPACING.xs, borderRadius: RADII.tile },
+  picture: { alignItems: 'center', justifyContent: 'flex-end' },
+  photo: { flex: 1, alignSelf: 'stretch' },
+  name: {
     flexGrow: 1,
-    minHeight: TILE_MIN_HEIGHT,
-    alignItems: 'center',
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.sm,
-    paddingHorizontal: 6,
-    gap: 2,
-    borderRadius: RADII.tile,
+    justifyContent: 'center',
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xs,
   },
   badge: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.sm,
     minWidth: 28,
-    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
-    marginLeft: 2,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 3,
     borderRadius: RADII.pill,
     backgroundColor: colors.inset,
   },
   warningBadge: { backgroundColor: colors.error },
-  name: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
 }));

@@ -4,7 +4,7 @@ import { toLocalDate } from '../domain/calendar';
 import { METHOD_LABELS } from '../domain/labels';
 import { useEnvironment, useSheets } from '../hooks/appContext';
 import type { CupEntry } from '../services/queries/capsules';
-import { CapsuleThumbnail } from './CapsulePicture';
+import { CapsuleThumbnail } from './CapsuleThumbnail';
 import { ListRow } from './ListRow';
 
 interface CupRowProps extends CupEntry {

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   filling: { flexGrow: 1 },
   trio: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: SPACING.xs },
   title: { flexShrink: 0, marginTop: SPACING.lg },
-  message: { flexShrink: 0, maxWidth: 320, marginTop: SPACING.sm },
+  message: { flexShrink: 0, maxWidth: 304, marginTop: SPACING.sm },
   actions: { maxWidth: '100%', gap: SPACING.sm, marginTop: SPACING.xl },
 });

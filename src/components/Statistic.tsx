@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useEnvironment } from '../hooks/appContext';
 import { RADII, SHADOWS, SPACING } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { Text } from './Text';
+
+const MIN_PHRASE_WIDTH = 84;
 
 interface StatisticProps {
   label: string;
@@ -23,12 +26,14 @@ export function Statistic({
   surface = 'inset',
 }: StatisticProps): ReactElement {
   const styles = useStyles();
+  // A phrase wraps within its share of the row; a figure keeps its full width.
+  const phraseBasis = { flexBasis: MIN_PHRASE_WIDTH * useEnvironment().fontScale };
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.statistic, styles[surface]]}
+      style={[styles.statistic, styles[surface], isPhrase && phraseBasis]}
     >
       <Text
         variant={isPhrase ? 'labelLarge' : 'headlineSmall'}

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { DialogParams, SheetKind, SheetParams, SheetProps, SheetResult } from './sheetTypes';
 
@@ -39,8 +40,10 @@ export function createSheetStore(): StoreApi<SheetState> {
 
     openSheet(kind, params) {
       const id = nextId++;
-      // A double tap must not stack the same sheet twice. Dialogs have distinct messages.
-      const isRepeated = kind !== 'dialog' && get().stack.at(-1)?.kind === kind;
+      // A double tap must not stack the same sheet twice.
+      const topSheet = get().stack.at(-1);
+      const isRepeated =
+        topSheet?.kind === kind && (kind !== 'dialog' || shallow<unknown>(topSheet.params, params));
       if (isRepeated) return Promise.resolve(undefined);
       return new Promise((resolve) => {
         const sheet: OpenSheet = {

@@ -35,9 +35,7 @@ const OUTCOME_NOTICES: Partial<Record<PurchaseOutcome | Entitlement, StoreNotice
 };
 
 export function describeArchivedCapsules(names: string[]): string {
-  return `The free version has ${FREE_ACTIVE_CAPSULE_LIMIT} active capsules, so ${joinNames(names)} ${
-    names.length === 1 ? 'was' : 'were'
-  } archived. You will find all history in the Drawer.`;
+  return `The free version has ${FREE_ACTIVE_CAPSULE_LIMIT} active capsules. Archived, with all history kept in the Drawer: ${joinNames(names)}.`;
 }
 
 /** Tells the user which capsules a lost unlock archived, if any. */

@@ -6,7 +6,14 @@ import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useTabBarOffset } from '../hooks/useLayout';
-import { RADII, SHADOWS, SPACING, TAB_BAR_HEIGHT, TAB_BAR_INSET } from '../theme/tokens';
+import {
+  MIN_TOUCH_TARGET,
+  RADII,
+  SHADOWS,
+  SPACING,
+  TAB_BAR_HEIGHT,
+  TAB_BAR_INSET,
+} from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import type { TabParamList } from './types';
 
@@ -21,39 +28,50 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const bottom = useTabBarOffset();
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
-        const isSelected = index === state.index;
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            label={name}
-            aria-selected={isSelected}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-            onPress={() => {
-              // Scrolls the selected tab back to its top.
-              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-              navigation.navigate(name);
-            }}
-          >
-            <Icon
-              name={TAB_ICONS[name as keyof TabParamList]}
-              color={isSelected ? 'onSecondaryContainer' : 'mutedText'}
-            />
-            {isSelected && (
-              <Text variant="labelLarge" color="onSecondaryContainer" numberOfLines={1}>
-                {name}
-              </Text>
-            )}
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <View style={[styles.backdrop, { height: bottom + TAB_BAR_HEIGHT / 2 }]} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map(({ key, name }, index) => {
+          const isSelected = index === state.index;
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              label={name}
+              aria-selected={isSelected}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+              onPress={() => {
+                // Scrolls the selected tab back to its top.
+                navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
+            >
+              <Icon
+                name={TAB_ICONS[name as keyof TabParamList]}
+                color={isSelected ? 'onSecondaryContainer' : 'mutedText'}
+              />
+              {isSelected && (
+                <Text variant="labelLarge" color="onSecondaryContainer" numberOfLines={1}>
+                  {name}
+                </Text>
+              )}
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Hides the content that would otherwise scroll through the gap under the bar.
+  backdrop: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     position: 'absolute',
     left: TAB_BAR_INSET,
@@ -67,7 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   tab: {
     flexGrow: 1,
-    minWidth: 44,
+    minWidth: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -61,7 +61,7 @@ export function ShoppingListScreen(): ReactElement {
         )}
         {list.canAddCapsule && (
           <Button
-            label="Add another capsule"
+            label="Add to the list"
             icon="plus"
             variant="tonal"
             isCompact

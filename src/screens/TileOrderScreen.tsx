@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { IconButton } from '../components/Button';
-import { CapsuleThumbnail } from '../components/CapsulePicture';
+import { CapsuleThumbnail } from '../components/CapsuleThumbnail';
 import { CardSegment } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
 import { StackHeader } from '../components/Headers';
@@ -22,7 +22,7 @@ export function TileOrderScreen(): ReactElement {
       ListEmptyComponent={
         <EmptyState
           title="No tiles yet"
-          message="Capsules you add on Today can be arranged here."
+          message="Add capsules on Today, then come back to arrange them."
         />
       }
       renderItem={({ item: capsule, index }) => (

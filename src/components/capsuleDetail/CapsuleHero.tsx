@@ -7,8 +7,10 @@ import { useEnvironment } from '../../hooks/appContext';
 import { useIsStacked } from '../../hooks/useLayout';
 import type { CapsuleSummary } from '../../services/queries/capsules';
 import { getTint } from '../../theme/colors';
+import { RADII } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { CapsulePicture } from '../CapsulePicture';
+import { CapsuleDrawing } from '../CapsuleDrawing';
+import { CapsulePhoto } from '../CapsulePhoto';
 import { HeroCard } from '../Card';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
@@ -58,7 +60,13 @@ export function CapsuleHero({ capsule }: { capsule: CapsuleSummary }): ReactElem
   return (
     <HeroCard color={getTint(color, colors)}>
       <Row gap="lg" style={isStacked && styles.stacked}>
-        <CapsulePicture color={color} photoUri={photoUri} size={photoUri ? 96 : 84} />
+        <CapsulePhoto
+          color={color}
+          photoUri={photoUri}
+          radius={RADII.tile}
+          style={styles.photo}
+          fallback={<CapsuleDrawing color={color} size={84} />}
+        />
         <Column isFlexible={!isStacked} style={styles.titles}>
           <Text variant="overline" color="mutedText">
             {`${CAPSULE_TYPE_LABELS[capsule.type]} · ${METHOD_LABELS[capsule.defaultMethod]}`}
@@ -81,12 +89,13 @@ export function CapsuleHero({ capsule }: { capsule: CapsuleSummary }): ReactElem
           isPhrase={costPerCupMinor === null}
         />
       </StatisticRow>
-      <ForecastNote capsule={capsule} />
+      {capsule.status === 'active' && <ForecastNote capsule={capsule} />}
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+  photo: { width: 104, height: 104 },
   titles: { maxWidth: '100%' },
 });

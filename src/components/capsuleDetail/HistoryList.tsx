@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { History } from '../../hooks/useHistory';
 import type { CapsuleSummary } from '../../services/queries/capsules';
 import { SPACING } from '../../theme/tokens';
-import { CapsuleThumbnail } from '../CapsulePicture';
+import { CapsuleThumbnail } from '../CapsuleThumbnail';
 import { CardSegment } from '../Card';
 import { StackHeader } from '../Headers';
 import { Row } from '../Layout';

@@ -7,7 +7,7 @@ import type { CapsuleSummary } from '../../services/queries/capsules';
 import { RADII, SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Button } from '../Button';
-import { CapsuleThumbnail } from '../CapsulePicture';
+import { CapsuleThumbnail } from '../CapsuleThumbnail';
 import { Column, Row } from '../Layout';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';

@@ -4,7 +4,7 @@ import { METHOD_LABELS } from '../../domain/labels';
 import type { Method } from '../../domain/types';
 import { useAppNavigation, useEnvironment } from '../../hooks/appContext';
 import type { DrawerEntry } from '../../hooks/useDrawer';
-import { CapsuleThumbnail } from '../CapsulePicture';
+import { CapsuleThumbnail } from '../CapsuleThumbnail';
 import { Row } from '../Layout';
 import { ListRow } from '../ListRow';
 import { Pill } from '../Pill';

@@ -30,7 +30,7 @@ function Chart({ rhythm }: { rhythm: Rhythm }): ReactElement {
 
   const chartBars = bars.map((bar, index) => ({
     value: bar.cupCount,
-    label: `${describeBar(period.kind, bar, index, formatter)}: ${formatter.formatCount(bar.cupCount, 'cup')}`,
+    label: `${describeBar(period.kind, bar, index, formatter)} · ${formatter.formatCount(bar.cupCount, 'cup')}`,
     axisLabel: getAxisLabel(period.kind, bar, index, formatter),
   }));
   const values = chartBars.map((bar) => bar.value);
@@ -105,5 +105,5 @@ export function ChartCard({ rhythm }: { rhythm: Rhythm }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   navigator: { marginHorizontal: -SPACING.md },
-  selection: { minHeight: MIN_TOUCH_TARGET, marginTop: SPACING.xs },
+  selection: { minHeight: MIN_TOUCH_TARGET, alignContent: 'center', marginTop: SPACING.xs },
 });

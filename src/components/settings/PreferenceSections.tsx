@@ -60,7 +60,7 @@ export function AlertSection({ settings, changeSettings }: SettingsModel): React
           <SwitchRow
             icon="bell"
             title="Alerts"
-            subtitle="A morning reminder before you run out"
+            subtitle="A reminder before you run out"
             isOn={settings.alertsOn}
             onChange={(alertsOn) => changeSettings({ alertsOn })}
           />

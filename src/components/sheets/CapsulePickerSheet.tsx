@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useEnvironment } from '../../hooks/appContext';
 import type { SheetProps } from '../../hooks/sheetTypes';
-import { CapsuleThumbnail } from '../CapsulePicture';
+import { CapsuleThumbnail } from '../CapsuleThumbnail';
 import { CardList } from '../Card';
 import { Column } from '../Layout';
 import { ListRow } from '../ListRow';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/labels';
 import { useEnvironment } from '../../hooks/appContext';
 import type { OrderForm } from '../../hooks/useOrderForm';
-import { CapsuleThumbnail } from '../CapsulePicture';
+import { CapsuleThumbnail } from '../CapsuleThumbnail';
 import { Card } from '../Card';
 import { Field } from '../Field';
 import { FieldPair } from '../FieldPair';

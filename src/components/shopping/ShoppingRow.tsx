@@ -8,7 +8,7 @@ import { useEnvironment } from '../../hooks/appContext';
 import type { ShoppingLine } from '../../hooks/useShoppingList';
 import type { ShoppingCapsule } from '../../services/queries/shopping';
 import { SPACING } from '../../theme/tokens';
-import { CapsuleThumbnail } from '../CapsulePicture';
+import { CapsuleThumbnail } from '../CapsuleThumbnail';
 import { Row } from '../Layout';
 import { ListRow } from '../ListRow';
 import { Stepper } from '../Stepper';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ShoppingList } from '../../hooks/useShoppingList';
-import { CapsuleThumbnail } from '../CapsulePicture';
+import { CapsuleThumbnail } from '../CapsuleThumbnail';
 import { CardList } from '../Card';
 import { IconBadge } from '../IconBadge';
 import { ListRow } from '../ListRow';

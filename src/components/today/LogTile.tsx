@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -11,8 +11,9 @@ import Animated, {
 import type { Method } from '../../domain/types';
 import { useAppNavigation, useSheets } from '../../hooks/appContext';
 import { useLogCup } from '../../hooks/useLogCup';
-import { MIN_TOUCH_TARGET, PRESSED_OPACITY, SPACING } from '../../theme/tokens';
-import type { CapsuleAppearance } from '../CapsulePicture';
+import { MIN_TOUCH_TARGET, PRESSED_OPACITY, RADII, SPACING } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+import type { CapsuleAppearance } from '../CapsulePhoto';
 import { CapsuleTile } from '../CapsuleTile';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -35,6 +36,7 @@ interface LogTileProps extends CapsuleAppearance {
 
 export const LogTile = memo(function LogTile(props: LogTileProps): ReactElement {
   const { id, name, defaultMethod, stock, isLow, color, photoUri, width } = props;
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const { openSheet } = useSheets();
   const logCup = useLogCup();
@@ -79,13 +81,15 @@ export const LogTile = memo(function LogTile(props: LogTileProps): ReactElement 
         onPress={() => navigation.navigate('CapsuleDetail', { capsuleId: id })}
         style={styles.cornerButton}
       >
-        <Icon name="ellipsis" color="mutedText" />
+        <View style={[styles.cornerIcon, photoUri !== null && styles.cornerIconOnPhoto]}>
+          <Icon name="ellipsis" color="mutedText" />
+        </View>
       </Touchable>
     </Animated.View>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   target: { flexGrow: 1 },
   pressed: { opacity: PRESSED_OPACITY },
   cornerButton: {
@@ -95,6 +99,8 @@ const styles = StyleSheet.create({
     width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,
     alignItems: 'flex-end',
-    padding: SPACING.sm + 1,
+    padding: SPACING.sm,
   },
-});
+  cornerIcon: { paddingHorizontal: 3, paddingVertical: 1, borderRadius: RADII.pill },
+  cornerIconOnPhoto: { backgroundColor: colors.inset },
+}));

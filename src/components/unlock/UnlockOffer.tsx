@@ -12,7 +12,7 @@ import { Text } from '../Text';
 const MESSAGES = {
   limit: `The free version has room for ${FREE_ACTIVE_CAPSULE_LIMIT} active capsules, and yours are all in use.`,
   color: 'Custom colors come with the unlock.',
-  default: 'One purchase, for as long as you drink coffee.',
+  default: 'One purchase, yours for good.',
 };
 
 export function UnlockOffer({ reason }: { reason: UnlockReason | undefined }): ReactElement {
