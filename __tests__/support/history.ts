@@ -1,0 +1,29 @@
+import { shiftDate } from '../../src/domain/calendar';
+import { updateCapsule } from '../../src/services/capsules';
+import { getToday } from '../../src/services/context';
+import { logCup } from '../../src/services/cups';
+import { addCapsule, getCapsule, waitUntilIdle } from './fixtures';
+
+/** Logs `cupsPerDay` cups on each of the last `dayCount` days, today included. */
+export function logDailyCups(context, capsuleId, cupsPerDay, dayCount) {
+  for (let daysAgo = dayCount - 1; daysAgo >= 0; daysAgo -= 1) {
+    const date = shiftDate(getToday(context), -daysAgo);
+    for (let index = 0; index < cupsPerDay; index += 1) logCup(context, capsuleId, { date });
+  }
+}
+
+/** Adds a capsule that was drunk at `cupsPerDay` for 14 days and now has `stock` left. */
+export async function addCapsuleWithPace(
+  context,
+  { cupsPerDay = 2, stock = 8, ...overrides } = {},
+) {
+  const id = await addCapsule(context, { ...overrides, stock: 9999 });
+  logDailyCups(context, id, cupsPerDay, 14);
+  await updateCapsule(context, id, {
+    ...getCapsule(context, id),
+    photo: { kind: 'unchanged' },
+    stock,
+  });
+  await waitUntilIdle(context);
+  return id;
+}
