@@ -43,7 +43,6 @@ export class InvalidBackupError extends UserFacingError {
   }
 }
 
-const INSTANT_FIELDS = new Set(['exportedAt', 'createdAt', 'lastAlertAt', 'drankAt', 'updatedAt']);
 const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 /** The instants that `toISOString` writes with a four-digit year, so that they parse again. */
 const INSTANT_RANGE = { min: Date.UTC(1000, 0, 1), max: Date.UTC(10_000, 0, 1) - 1 };
@@ -175,8 +174,26 @@ export function parseBackupJson(json: string): BackupData {
   return result.output;
 }
 
+function toIsoText(time: Instant): string {
+  return new Date(time).toISOString();
+}
+
 export function serializeBackup(data: BackupData): string {
-  return JSON.stringify({ version: BACKUP_VERSION, ...data }, (key, value: unknown) =>
-    INSTANT_FIELDS.has(key) && typeof value === 'number' ? new Date(value).toISOString() : value,
-  );
+  return JSON.stringify({
+    version: BACKUP_VERSION,
+    exportedAt: toIsoText(data.exportedAt),
+    capsules: data.capsules.map((capsule) => ({
+      ...capsule,
+      lastAlertAt: capsule.lastAlertAt === null ? null : toIsoText(capsule.lastAlertAt),
+      createdAt: toIsoText(capsule.createdAt),
+    })),
+    cupLogs: data.cupLogs.map((cup) => ({
+      ...cup,
+      drankAt: toIsoText(cup.drankAt),
+      createdAt: toIsoText(cup.createdAt),
+    })),
+    restocks: data.restocks,
+    ratings: data.ratings.map((rating) => ({ ...rating, updatedAt: toIsoText(rating.updatedAt) })),
+    settings: data.settings,
+  });
 }

@@ -31,7 +31,17 @@ export interface SheetDefinitions {
   method: { params: { capsuleName: string; defaultMethod: Method }; result: Method };
   cup: { params: CupEntry; result: never };
   rate: { params: { capsule: CapsuleSummary; method?: Method }; result: never };
-  restock: { params: { capsuleId: string; capsuleName: string; restock?: Restock }; result: never };
+  restock: {
+    params: {
+      capsuleId: string;
+      capsuleName: string;
+      /** The restock to edit. */
+      restock?: Restock;
+      /** The initial answer to whether the stock already counts a first restock's pods. */
+      isAlreadyInStock?: boolean;
+    };
+    result: never;
+  };
   capsulePicker: {
     params: { title: string; subtitle?: string; groups: CapsuleGroup[] };
     result: string;

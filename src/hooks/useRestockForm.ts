@@ -1,11 +1,14 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { createRestockFormSchema, type RestockFormValues } from '../domain/forms';
+import { parseInteger } from '../domain/inputSchemas';
 import { formatCount } from '../domain/labels';
+import { PACKS_RANGE, PODS_PER_PACK_RANGE } from '../domain/limits';
 import { divideMoney } from '../domain/money';
-import { getPackSize } from '../domain/shopping';
+import { estimatePrice, getPackSize } from '../domain/shopping';
 import type { RestockInput } from '../domain/types';
 import { loadLastRestock } from '../services/queries/shopping';
 import type { RepricingOffer } from '../services/repricing';
@@ -21,6 +24,12 @@ export interface RestockForm {
   control: Control<RestockFormValues, unknown, RestockInput>;
   /** Null until all fields are valid. */
   preview: { pods: number; podPriceMinor: number } | null;
+  /** Null unless this is the capsule's first price. */
+  isAlreadyInStock: boolean | null;
+  setIsAlreadyInStock(isAlreadyInStock: boolean): void;
+  /** Scales the prefilled price of a new restock with its quantity, until a price is typed. */
+  handleQuantityChange(): void;
+  handlePriceChange(): void;
   save(): void;
   remove(): void;
 }
@@ -36,9 +45,12 @@ export function useRestockForm({ params, close, setDirty }: SheetProps<'restock'
   const offerRepricing = useOfferRepricing();
   const lastRestock = useInitialQuery(loadLastRestock, capsuleId);
 
+  const [wasPriceTyped, setWasPriceTyped] = useState(false);
+  const [isAlreadyInStock, setIsAlreadyInStock] = useState(params.isAlreadyInStock === true);
+
   const template = restock ?? lastRestock;
   const schema = createRestockFormSchema(formatter.currencySymbol);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, getValues, setValue, formState } = useForm({
     defaultValues: {
       date: restock?.date ?? today,
       packs: String(template?.packs ?? 1),
@@ -59,6 +71,14 @@ export function useRestockForm({ params, close, setDirty }: SheetProps<'restock'
     return { pods, podPriceMinor: divideMoney(pricePaidMinor, pods, formatter.currencySymbol) };
   }
 
+  function handleQuantityChange(): void {
+    const packs = parseInteger(getValues('packs'), PACKS_RANGE);
+    const podsPerPack = parseInteger(getValues('podsPerPack'), PODS_PER_PACK_RANGE);
+    if (restock || wasPriceTyped || packs === null || podsPerPack === null) return;
+    const priceMinor = estimatePrice(lastRestock, packs * podsPerPack, formatter.currencySymbol);
+    if (priceMinor !== null) setValue('pricePaidMinor', formatter.formatMoneyInput(priceMinor));
+  }
+
   function finishChange(offer: RepricingOffer | null, message: string): void {
     close();
     showSnackbar(message);
@@ -70,7 +90,8 @@ export function useRestockForm({ params, close, setDirty }: SheetProps<'restock'
       finishChange(updateRestock(services, restock.id, input), 'Restock updated');
     } else {
       const pods = formatCount(input.packs * input.podsPerPack, 'pod');
-      finishChange(addRestock(services, capsuleId, input), `${pods} added`);
+      const offer = addRestock(services, capsuleId, { ...input, isAlreadyInStock });
+      finishChange(offer, isAlreadyInStock ? 'Price saved' : `${pods} added`);
     }
   }
 
@@ -89,6 +110,10 @@ export function useRestockForm({ params, close, setDirty }: SheetProps<'restock'
   return {
     control,
     preview: parsed.success ? buildPreview(parsed.output) : null,
+    isAlreadyInStock: lastRestock ? null : isAlreadyInStock,
+    setIsAlreadyInStock,
+    handleQuantityChange,
+    handlePriceChange: () => setWasPriceTyped(true),
     save: () => void handleSubmit((input) => submitOnce(() => runAction(() => save(input))))(),
     remove: () => void runAction(remove),
   };

@@ -7,6 +7,7 @@ import { findRestoreSnapshot } from '../database/restoreSnapshot';
 import type { PhotoChoice } from '../domain/forms';
 import type { PhotoPickResult, PhotoSource } from '../platform/photos';
 import type { ServiceContext } from './context';
+import { getStagingDirectory } from './staging';
 
 const MAX_PHOTO_DIMENSION = 800;
 
@@ -22,8 +23,32 @@ export function getPhotoDirectory(
   return `${getPhotoRoot(context)}/${name}`;
 }
 
-export function pickPhoto(context: ServiceContext, source: PhotoSource): Promise<PhotoPickResult> {
-  return context.platform.photoPicker.pickPhoto(source, MAX_PHOTO_DIMENSION);
+/** Copies a photo into `directory` under a new name, because the image component caches by URI. */
+async function copyPhoto(
+  { platform }: ServiceContext,
+  sourcePath: string,
+  directory: string,
+): Promise<string> {
+  const fileName = `${createId()}.jpg`;
+  await platform.fileSystem.makeDirectory(directory);
+  await platform.fileSystem.copyFile(sourcePath, `${directory}/${fileName}`);
+  return fileName;
+}
+
+/** Moves the picked photo to the staging directory, which the next launch clears. */
+export async function pickPhoto(
+  context: ServiceContext,
+  source: PhotoSource,
+): Promise<PhotoPickResult> {
+  const { photoPicker, fileSystem } = context.platform;
+  const result = await photoPicker.pickPhoto(source, MAX_PHOTO_DIMENSION);
+  if (result.status !== 'picked') return result;
+  const directory = getStagingDirectory(context, 'photos');
+  const fileName = await context.fileQueue.enqueue(() =>
+    copyPhoto(context, result.path, directory),
+  );
+  await fileSystem.remove(result.path);
+  return { status: 'picked', path: `${directory}/${fileName}` };
 }
 
 async function listOrphanedPaths(context: ServiceContext): Promise<string[]> {
@@ -67,16 +92,10 @@ export async function commitWithPhoto<Result>(
   commit: (photoPath: string | null | undefined) => Result,
 ): Promise<Result> {
   if (photo.kind === 'unchanged') return commit(undefined);
-  const { fileSystem } = context.platform;
   try {
     return await context.fileQueue.enqueue(async () => {
       if (photo.kind === 'none') return commit(null);
-      // A new name for each photo, because the image component caches by URI.
-      const fileName = `${createId()}.jpg`;
-      const directory = getPhotoDirectory(context);
-      await fileSystem.makeDirectory(directory);
-      await fileSystem.copyFile(photo.path, `${directory}/${fileName}`);
-      return commit(fileName);
+      return commit(await copyPhoto(context, photo.path, getPhotoDirectory(context)));
     });
   } finally {
     await removeOrphanedPhotos(context);

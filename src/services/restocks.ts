@@ -15,6 +15,11 @@ import { commitChange } from './commitChange';
 import { getToday, type ServiceContext } from './context';
 import { buildRepricingOffer, getCostPerCup, type RepricingOffer } from './repricing';
 
+export interface NewRestock extends RestockInput {
+  /** Records only the price, for pods that the stock already counts. */
+  isAlreadyInStock?: boolean;
+}
+
 function assertNotFuture(context: ServiceContext, date: LocalDate): void {
   if (date > getToday(context))
     throw new UserFacingError('A restock cannot be dated in the future.');
@@ -37,13 +42,13 @@ export function buildRestock(
 function writeRestock(
   context: ServiceContext,
   capsuleId: string,
-  input: RestockInput,
+  input: NewRestock,
 ): RepricingOffer | null {
   const { database } = context;
   const isFirstPrice = getCostPerCup(database, capsuleId) === null;
   const restock = buildRestock(context, capsuleId, input);
   insertRestocks(database, [restock]);
-  adjustStock(database, capsuleId, restock.pods);
+  if (!input.isAlreadyInStock) adjustStock(database, capsuleId, restock.pods);
   return isFirstPrice ? buildRepricingOffer(database, capsuleId, null) : null;
 }
 
@@ -51,7 +56,7 @@ function writeRestock(
 export function addRestock(
   context: ServiceContext,
   capsuleId: string,
-  input: RestockInput,
+  input: NewRestock,
 ): RepricingOffer | null {
   return commitChange(context, () => writeRestock(context, capsuleId, input), capsuleId);
 }

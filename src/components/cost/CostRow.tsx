@@ -45,7 +45,13 @@ export function CostRow({
           variant="tonal"
           isCompact
           style={styles.priceButton}
-          onPress={() => openSheet('restock', { capsuleId, capsuleName: name })}
+          onPress={() =>
+            openSheet('restock', {
+              capsuleId,
+              capsuleName: name,
+              isAlreadyInStock: capsule.stock > 0,
+            })
+          }
         />
       </Row>
     );

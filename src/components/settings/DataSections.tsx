@@ -8,7 +8,7 @@ import { useRestore } from '../../hooks/useRestore';
 import { CardList } from '../Card';
 import { SectionHeader } from '../SectionHeader';
 import { Text } from '../Text';
-import { ActionRow } from './SettingRows';
+import { ActionRow } from '../SettingRows';
 
 export function DataSections(): ReactElement {
   const { formatter, today } = useEnvironment();

@@ -13,7 +13,7 @@ import { PermissionBanner } from '../PermissionBanner';
 import { SectionHeader } from '../SectionHeader';
 import { SAMPLE_AMOUNT_MINOR } from '../sheets/CurrencySheet';
 import { Stepper } from '../Stepper';
-import { ActionRow, SettingIcon, SwitchRow } from './SettingRows';
+import { ActionRow, SettingIcon, SwitchRow } from '../SettingRows';
 
 export function LoggingSection({
   settings,

@@ -5,15 +5,18 @@ import type { SheetProps } from '../../hooks/sheetTypes';
 import { useRestockForm } from '../../hooks/useRestockForm';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { CardList } from '../Card';
 import { DateField } from '../DateField';
 import { FieldPair } from '../FieldPair';
+import { SwitchRow } from '../SettingRows';
 import { IntegerField, MoneyField } from '../TextField';
 import { footerStyles, SheetLayout } from './SheetLayout';
 
 export function RestockSheet(props: SheetProps<'restock'>): ReactElement {
   const { capsuleName, restock } = props.params;
   const { formatter } = useEnvironment();
-  const { control, preview, save, remove } = useRestockForm(props);
+  const form = useRestockForm(props);
+  const { control, preview, save, remove } = form;
   const previewText = preview
     ? `${formatter.formatCount(preview.pods, 'pod')} · ${formatter.formatMoney(preview.podPriceMinor)} per pod`
     : 'Enter the total for all packs.';
@@ -38,13 +41,40 @@ export function RestockSheet(props: SheetProps<'restock'>): ReactElement {
       }
     >
       <FieldPair>
-        <IntegerField control={control} name="packs" label="Packs" />
-        <IntegerField control={control} name="podsPerPack" label="Pods per pack" />
+        <IntegerField
+          control={control}
+          name="packs"
+          label="Packs"
+          onChangeText={form.handleQuantityChange}
+        />
+        <IntegerField
+          control={control}
+          name="podsPerPack"
+          label="Pods per pack"
+          onChangeText={form.handleQuantityChange}
+        />
       </FieldPair>
       <FieldPair>
-        <MoneyField control={control} name="pricePaidMinor" label="Price paid" note="All packs" />
+        <MoneyField
+          control={control}
+          name="pricePaidMinor"
+          label="Price paid"
+          note="All packs"
+          onChangeText={form.handlePriceChange}
+        />
         <DateField control={control} name="date" />
       </FieldPair>
+      {form.isAlreadyInStock !== null && (
+        <CardList>
+          <SwitchRow
+            icon="archive"
+            title="Already counted in my stock"
+            subtitle="Saves the price without adding pods"
+            isOn={form.isAlreadyInStock}
+            onChange={form.setIsAlreadyInStock}
+          />
+        </CardList>
+      )}
       <Banner icon="coins" tone={preview ? 'green' : 'neutral'} message={previewText} />
     </SheetLayout>
   );

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { useIsStacked } from '../../hooks/useLayout';
-import { RADII } from '../../theme/tokens';
-import { createThemedStyles, useTheme } from '../../theme/useTheme';
-import { Icon, type IconName } from '../Icon';
-import { IconBadge } from '../IconBadge';
-import { ListRow } from '../ListRow';
+import { useIsStacked } from '../hooks/useLayout';
+import { RADII } from '../theme/tokens';
+import { createThemedStyles, useTheme } from '../theme/useTheme';
+import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { ListRow } from './ListRow';
 
 interface SettingRowProps {
   icon: IconName;
