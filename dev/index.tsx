@@ -3,7 +3,9 @@ import { createRoot } from 'react-dom/client';
 
 import { createPreviewPlatform } from './preview/createPreviewPlatform';
 import { DevPanel } from './preview/DevPanel';
+import { nameDialogs } from './preview/dialogName';
 import { loadAssets } from './preview/loadAssets';
+import { emulatePressCancellation } from './preview/pressCancellation';
 import { emulateTextSize } from './preview/textSize';
 
 async function startPreview(): Promise<void> {
@@ -14,6 +16,8 @@ async function startPreview(): Promise<void> {
   const { App } = require('../src/App') as typeof import('../src/App');
 
   emulateTextSize(platform.device.getPreferences().fontScale);
+  emulatePressCancellation();
+  nameDialogs();
   registerRootComponent(() => <App platform={platform} />);
 
   // Outside <body>, which is the phone frame on a wide window.

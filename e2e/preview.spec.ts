@@ -9,6 +9,7 @@ import {
   getButton,
   openPreview,
   press,
+  waitForAnimations,
 } from './support/preview';
 
 const TILE = /^Log Napoli Nero/;
@@ -75,6 +76,52 @@ test('a long press logs one cup, with the chosen method', async ({ page }) => {
 
   await expect(getButton(page, 'Log Napoli Nero, 23 in stock')).toBeVisible();
   await expect(page.getByText('16:45 · Iced')).toBeVisible();
+});
+
+test.describe('with touch', () => {
+  test.use({ hasTouch: true });
+
+  async function touchTile(page, holdDurationMs, scrollDistance) {
+    const { x, y } = await getButton(page, TILE).boundingBox();
+    const session = await page.context().newCDPSession(page);
+    const sendTouch = (type, offsetY) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: type === 'touchEnd' ? [] : [{ x: x + 50, y: y + 80 + offsetY }],
+      });
+    await sendTouch('touchStart', 0);
+    await page.waitForTimeout(holdDurationMs);
+    for (let offsetY = 10; offsetY <= scrollDistance; offsetY += 10)
+      await sendTouch('touchMove', -offsetY);
+    await sendTouch('touchEnd', 0);
+    await waitForAnimations(page);
+  }
+
+  test('a tap logs one cup', async ({ page }) => {
+    await openPreview(page, 'scenario=week');
+
+    await touchTile(page, 50, 0);
+
+    await expect(getButton(page, 'Log Napoli Nero, 23 in stock')).toBeVisible();
+  });
+
+  test('a long press opens the method sheet without logging', async ({ page }) => {
+    await openPreview(page, 'scenario=week');
+
+    await touchTile(page, 450, 0);
+    await press(page, 'Close');
+
+    await expect(getButton(page, 'Log Napoli Nero, 24 in stock')).toBeVisible();
+  });
+
+  test('a swipe that starts on a tile scrolls and logs nothing', async ({ page }) => {
+    await openPreview(page, 'scenario=week');
+
+    await touchTile(page, 0, 150);
+
+    await expect(page.getByText('Good afternoon')).not.toBeInViewport();
+    await expect(getButton(page, 'Log Napoli Nero, 24 in stock')).toBeAttached();
+  });
 });
 
 test('the keyboard logs a cup', async ({ page }) => {

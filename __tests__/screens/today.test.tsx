@@ -1,5 +1,6 @@
-import { fireEvent } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as capsuleTile from '../../src/components/CapsuleTile';
 import { setCapsuleStatus } from '../../src/services/capsules';
@@ -59,9 +60,9 @@ describe('logging', () => {
   });
 
   test('a long press logs with the chosen method', async () => {
-    const { context } = await launchWithCapsule();
+    const { context, id } = await launchWithCapsule();
 
-    fireEvent(getControl(TILE), 'longPress');
+    act(() => fireGestureHandler(getByGestureTestId(`long-press-${id}`)));
     await waitUntilSettled();
     await press('Iced');
 

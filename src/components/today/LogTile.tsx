@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -11,7 +11,7 @@ import Animated, {
 import type { Method } from '../../domain/types';
 import { useAppNavigation, useSheets } from '../../hooks/appContext';
 import { useLogCup } from '../../hooks/useLogCup';
-import { MIN_TOUCH_TARGET, PRESSED_OPACITY, RADII, SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_TARGET, RADII, SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import type { CapsuleAppearance } from '../CapsulePhoto';
 import { CapsuleTile } from '../CapsuleTile';
@@ -19,10 +19,7 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
 const LONG_PRESS_DELAY_MS = 400;
-const ACCESSIBILITY_ACTIONS = [
-  { name: 'activate' },
-  { name: 'longpress', label: 'Choose a method' },
-];
+const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Choose a method' }];
 
 /** Primitive values only, so that logging a cup re-renders no other tile. */
 interface LogTileProps extends CapsuleAppearance {
@@ -54,28 +51,32 @@ export const LogTile = memo(function LogTile(props: LogTileProps): ReactElement 
     if (method) await logAndPulse(method);
   }
 
+  // Its activation cancels the press, so the cup is not logged twice.
+  const longPress = Gesture.LongPress()
+    .minDuration(LONG_PRESS_DELAY_MS)
+    .runOnJS(true)
+    .withTestId(`long-press-${id}`)
+    .onStart(chooseMethod);
+
   return (
     <Animated.View style={[{ width }, pulseStyle]}>
-      <Pressable
-        accessibilityRole="button"
-        accessibilityLabel={`Log ${name}, ${stock} in stock${isLow ? ', running low' : ''}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'longpress' ? chooseMethod() : logAndPulse()
-        }
-        delayLongPress={LONG_PRESS_DELAY_MS}
-        onPress={() => logAndPulse()}
-        onLongPress={chooseMethod}
-        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
-      >
-        <CapsuleTile
-          name={name}
-          color={color}
-          photoUri={photoUri}
-          stock={stock}
-          hasWarning={isLow || stock === 0}
-        />
-      </Pressable>
+      <GestureDetector gesture={longPress} touchAction="pan-y">
+        <Touchable
+          label={`Log ${name}, ${stock} in stock${isLow ? ', running low' : ''}`}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={chooseMethod}
+          onPress={logAndPulse}
+          style={styles.target}
+        >
+          <CapsuleTile
+            name={name}
+            color={color}
+            photoUri={photoUri}
+            stock={stock}
+            hasWarning={isLow || stock === 0}
+          />
+        </Touchable>
+      </GestureDetector>
       <Touchable
         label={`Open ${name}`}
         onPress={() => navigation.navigate('CapsuleDetail', { capsuleId: id })}
@@ -91,7 +92,6 @@ export const LogTile = memo(function LogTile(props: LogTileProps): ReactElement 
 
 const useStyles = createThemedStyles((colors) => ({
   target: { flexGrow: 1 },
-  pressed: { opacity: PRESSED_OPACITY },
   cornerButton: {
     position: 'absolute',
     top: 0,
