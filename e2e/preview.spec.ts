@@ -169,7 +169,7 @@ test('the hue slider changes the hex color', async ({ page }) => {
 
   await page
     .getByRole('slider')
-    .last()
+    .first()
     .click({ position: { x: 200, y: 20 } });
 
   await expect(hexInput).not.toHaveValue(initialHex);

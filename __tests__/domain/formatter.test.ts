@@ -90,3 +90,9 @@ describe('after a flight from Los Angeles to Tokyo', () => {
     expect(formatter.formatTime(time)).toBe('05:00');
   });
 });
+
+test('dates stay Gregorian in a locale with another default calendar', () => {
+  const formatter = createFormatter({ ...BRITISH, locale: 'th-TH' }, '฿');
+
+  expect(formatter.formatDate('2027-01-11', 'monthYear')).toContain('2027');
+});

@@ -6,6 +6,7 @@ import { wrapSqlJsDatabase } from '../platform/database.fake';
 import type { FileTree } from '../platform/fileSystem.fake';
 
 const STORAGE_KEY = 'tazzina';
+const SAVE_DELAY_MS = 10;
 const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE|COMMIT)/;
 
 interface StoredState {
@@ -46,7 +47,7 @@ export async function openStorage(sqlJs: SqlJsStatic): Promise<PreviewStorage> {
       setTimeout(() => {
         isSavePending = false;
         void saveState(connection, files);
-      }),
+      }, SAVE_DELAY_MS),
     );
   }
 

@@ -64,8 +64,8 @@ const useStyles = createThemedStyles((colors) => ({
   name: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.xs,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: 1,
   },
   badge: {
     position: 'absolute',

@@ -65,7 +65,8 @@ const useStyles = createThemedStyles((colors) => ({
   divider: { height: 1, marginHorizontal: SPACING.lg, backgroundColor: colors.divider },
   hero: {
     gap: SPACING.lg,
-    padding: SPACING.screen,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.screen,
     borderRadius: RADII.hero,
     backgroundColor: colors.primaryContainer,
   },

@@ -131,6 +131,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.hero,
     backgroundColor: colors.bar,
   },
-  segment: { flex: 1 },
+  segment: { flexGrow: 1, minWidth: '22%', paddingHorizontal: SPACING.sm },
   wrappingSegment: { flexGrow: 1, minWidth: '45%', paddingHorizontal: SPACING.md },
 }));

@@ -8,12 +8,18 @@ import { Text } from './Text';
 
 const [COCOA, , , GOLD, LEAF] = PRESET_COLORS;
 
-/** Three capsules, the middle one `size` wide. */
-export function CapsuleTrio({ size }: { size: number }): ReactElement {
+/** Three capsules, the middle one `size` wide and in `color`. */
+export function CapsuleTrio({
+  size,
+  color = COCOA.hex,
+}: {
+  size: number;
+  color?: string;
+}): ReactElement {
   return (
     <View style={styles.trio}>
       <CapsuleDrawing color={LEAF.hex} size={size * 0.64} />
-      <CapsuleDrawing color={COCOA.hex} size={size} />
+      <CapsuleDrawing color={color} size={size} />
       <CapsuleDrawing color={GOLD.hex} size={size * 0.64} />
     </View>
   );

@@ -31,21 +31,23 @@ export function Snackbar(): ReactElement {
           <Text color="inverseText" style={styles.message}>
             {snackbar.message}
           </Text>
-          {snackbar.actions.map(({ label, onPress }) => (
-            <Touchable
-              key={label}
-              label={label}
-              style={styles.action}
-              onPress={() => {
-                hideSnackbar();
-                onPress();
-              }}
-            >
-              <Text variant="labelLarge" color="inversePrimary">
-                {label}
-              </Text>
-            </Touchable>
-          ))}
+          <View style={styles.actions}>
+            {snackbar.actions.map(({ label, onPress }) => (
+              <Touchable
+                key={label}
+                label={label}
+                style={styles.action}
+                onPress={() => {
+                  hideSnackbar();
+                  onPress();
+                }}
+              >
+                <Text variant="labelLarge" color="inversePrimary">
+                  {label}
+                </Text>
+              </Touchable>
+            ))}
+          </View>
         </View>
       )}
     </View>
@@ -67,6 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: SHADOWS.floating,
   },
-  message: { flexGrow: 1, flexBasis: 160, paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexBasis: 130, paddingVertical: SPACING.md },
+  actions: { flexDirection: 'row' },
   action: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 10 },
 }));

@@ -2,11 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useEnvironment } from '../hooks/appContext';
+import { useContentWidth } from '../hooks/useLayout';
 import { RADII, SHADOWS, SPACING } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { Text } from './Text';
 
-const MIN_PHRASE_WIDTH = 84;
+const MIN_PHRASE_WIDTH = 76;
+/** Below this content width, three statistics fit in a row only with less padding. */
+const MIN_PADDED_WIDTH = 340;
 
 interface StatisticProps {
   label: string;
@@ -26,6 +29,7 @@ export function Statistic({
   surface = 'inset',
 }: StatisticProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useContentWidth() < MIN_PADDED_WIDTH;
   // A phrase wraps within its share of the row; a figure keeps its full width.
   const phraseBasis = { flexBasis: MIN_PHRASE_WIDTH * useEnvironment().fontScale };
   return (
@@ -33,7 +37,12 @@ export function Statistic({
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.statistic, styles[surface], isPhrase && phraseBasis]}
+      style={[
+        styles.statistic,
+        styles[surface],
+        isNarrow && styles.narrow,
+        isPhrase && phraseBasis,
+      ]}
     >
       <Text
         variant={isPhrase ? 'labelLarge' : 'headlineSmall'}
@@ -55,7 +64,7 @@ export function StatisticRow({ children }: { children: ReactNode }): ReactElemen
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   statistic: {
     flexGrow: 1,
     minWidth: '30%',
@@ -64,6 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.md,
     borderRadius: RADII.inset,
   },
+  narrow: { paddingHorizontal: SPACING.sm },
   inset: { backgroundColor: colors.inset },
   card: { backgroundColor: colors.card, boxShadow: SHADOWS.card },
   phrase: { paddingVertical: SPACING.xs },

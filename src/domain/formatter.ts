@@ -23,6 +23,9 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Periods are Gregorian, so their labels are too, even where the locale defaults to another calendar. */
+const WALL_CLOCK_OPTIONS = { timeZone: 'UTC', calendar: 'gregory' };
+
 export type DateStyle = keyof typeof DATE_STYLES;
 
 /** Turns values into text in the device's locale and the user's currency. */
@@ -70,7 +73,8 @@ export function createFormatter(preferences: LocalePreferences, currencySymbol: 
     options: Intl.DateTimeFormatOptions,
   ): string {
     const dateFormat =
-      dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+      dateFormats.get(key) ??
+      new Intl.DateTimeFormat(locale, { ...options, ...WALL_CLOCK_OPTIONS });
     dateFormats.set(key, dateFormat);
     return dateFormat.format(Date.parse(`${date}T${time}Z`));
   }

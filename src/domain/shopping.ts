@@ -12,7 +12,6 @@ export const DEFAULT_HORIZON_DAYS = 30;
 
 export type ShoppingCandidate = Pick<Capsule, 'status' | 'verdict' | 'stock'> & {
   forecast: StockForecast;
-  lastRestock: Restock | null;
 };
 
 /** 0 when out of stock, and infinite without a pace. */
@@ -22,7 +21,7 @@ export function getWarningDaysLeft({ stock, forecast }: ShoppingCandidate): numb
 }
 
 /** An active capsule, not marked Skip, that is out of stock or low. */
-export function needsRestock(capsule: Omit<ShoppingCandidate, 'lastRestock'>): boolean {
+export function needsRestock(capsule: ShoppingCandidate): boolean {
   const isEligible = capsule.status === 'active' && capsule.verdict !== 'skip';
   return isEligible && (capsule.stock === 0 || capsule.forecast.isLow);
 }
@@ -43,7 +42,10 @@ export function getPackSize(lastRestock: Restock | null): number {
 }
 
 /** ceil((pace × horizon − stock) ÷ pack size), within `PACKS_RANGE`. */
-export function suggestPacks(capsule: ShoppingCandidate, horizonDays: number): number {
+export function suggestPacks(
+  capsule: ShoppingCandidate & { lastRestock: Restock | null },
+  horizonDays: number,
+): number {
   const pace: Pace = capsule.forecast.warningPace ?? { cupCount: 0, dayCount: 1 };
   // Multiplied through by `dayCount`, so that the only division is the last one.
   const shortfall = pace.cupCount * horizonDays - capsule.stock * pace.dayCount;

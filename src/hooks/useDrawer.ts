@@ -58,10 +58,7 @@ export function useDrawer(): Drawer {
     hasCapsules: capsules.length > 0,
     hasOpinions,
     isSearchable: capsules.length > MAX_CAPSULES_WITHOUT_SEARCH || query !== '',
-    toBuyCount: selectCapsulesToBuy(
-      capsules.map((capsule) => ({ ...capsule, lastRestock: null })),
-      DEFAULT_HORIZON_DAYS,
-    ).length,
+    toBuyCount: selectCapsulesToBuy(capsules, DEFAULT_HORIZON_DAYS).length,
     method,
     query,
     setMethod,

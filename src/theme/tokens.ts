@@ -11,6 +11,7 @@ export const MIN_TOUCH_TARGET = 44;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 
+export const TILE_GAP = 10;
 export const TAB_BAR_HEIGHT = 64;
 export const TAB_BAR_INSET = 14;
 
@@ -44,9 +45,11 @@ export const TYPE_SCALE = {
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 
+const MAX_SCALED_HEADING_SIZE = 36;
+const MIN_FONT_SCALE_LIMIT = 1.3;
+
 /** Body text follows the system text size up to 200%; headings and chart axes grow less. */
 export function getMaxFontScale(fontSize: number): number {
-  return fontSize >= TYPE_SCALE.titleLarge.fontSize || fontSize <= TYPE_SCALE.axis.fontSize
-    ? 1.3
-    : 2;
+  if (fontSize <= TYPE_SCALE.axis.fontSize) return MIN_FONT_SCALE_LIMIT;
+  return Math.min(2, Math.max(MIN_FONT_SCALE_LIMIT, MAX_SCALED_HEADING_SIZE / fontSize));
 }

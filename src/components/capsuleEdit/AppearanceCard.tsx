@@ -3,17 +3,16 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { parseInteger } from '../../domain/inputSchemas';
-import { useEnvironment } from '../../hooks/appContext';
+
 import { usePhotoField } from '../../hooks/useCapsuleAppearance';
 import type { CapsuleControl } from '../../hooks/useCapsuleForm';
+import { useTileWidth } from '../../hooks/useLayout';
 import { RADII } from '../../theme/tokens';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { CapsuleTile } from '../CapsuleTile';
 import { Card } from '../Card';
 import { Column, Row } from '../Layout';
-
-const PREVIEW_WIDTH = 112;
 
 interface AppearanceCardProps {
   control: CapsuleControl;
@@ -22,18 +21,13 @@ interface AppearanceCardProps {
 
 /** The live preview of the tile, with the photo buttons beside it. */
 export function AppearanceCard({ control, storedPhotoUri }: AppearanceCardProps): ReactElement {
-  const { fontScale } = useEnvironment();
+  const width = useTileWidth();
   const [name, color, stock] = useWatch({ control, name: ['name', 'color', 'stock'] });
   const { photoUri, notice, choosePhoto, removePhoto } = usePhotoField(control, storedPhotoUri);
   return (
     <Card style={styles.card}>
-      <Row gap="lg" isWrapping style={styles.row}>
-        <View
-          accessible
-          role="img"
-          aria-label="Tile preview"
-          style={{ width: PREVIEW_WIDTH * fontScale }}
-        >
+      <Row gap="md" isWrapping style={styles.row}>
+        <View accessible role="img" aria-label="Tile preview" style={{ width }}>
           <CapsuleTile
             name={name.trim() || 'Capsule'}
             color={color}

@@ -99,6 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
   genuine: { backgroundColor: colors.primary },
   compatible: { backgroundColor: colors.tertiary },
   unpricedRow: { gap: 0, justifyContent: 'flex-end' },
-  unpricedCapsule: { flexGrow: 1, flexBasis: 200 },
+  unpricedCapsule: { flexGrow: 1, flexBasis: 160 },
   priceButton: { marginRight: SPACING.lg, marginVertical: SPACING.md },
 }));

@@ -2,7 +2,11 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
+import ColorPicker, {
+  BrightnessSlider,
+  HueSlider,
+  SaturationSlider,
+} from 'reanimated-color-picker';
 import * as v from 'valibot';
 
 import { parseHexColor } from '../../domain/colors';
@@ -11,6 +15,7 @@ import type { SheetProps } from '../../hooks/sheetTypes';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '../../theme/tokens';
 import { Button } from '../Button';
 import { CapsuleDrawing } from '../CapsuleDrawing';
+import { Field } from '../Field';
 import { TextField } from '../TextField';
 import { footerStyles, SheetLayout } from './SheetLayout';
 
@@ -38,13 +43,22 @@ export function ColorSheet({ params, close }: SheetProps<'color'>): ReactElement
         sliderThickness={MIN_TOUCH_TARGET}
         thumbSize={32}
         boundedThumb
+        adaptSpectrum
         style={styles.picker}
         onCompleteJS={({ hex }) =>
           setValue('hex', hex.slice(0, 7).toUpperCase(), { shouldValidate: true })
         }
       >
-        <Panel1 style={styles.panel} />
-        <HueSlider style={styles.slider} />
+        {/* Horizontal sliders, because a vertical drag would move the sheet. */}
+        <Field label="Hue">
+          <HueSlider style={styles.slider} adaptSpectrum={false} />
+        </Field>
+        <Field label="Saturation">
+          <SaturationSlider style={styles.slider} />
+        </Field>
+        <Field label="Brightness">
+          <BrightnessSlider style={styles.slider} />
+        </Field>
       </ColorPicker>
       <TextField
         control={control}
@@ -60,6 +74,6 @@ export function ColorSheet({ params, close }: SheetProps<'color'>): ReactElement
 
 const styles = StyleSheet.create({
   picker: { gap: SPACING.md },
-  panel: { height: 160, borderRadius: RADII.card },
+
   slider: { borderRadius: RADII.pill },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 
 import { useSheets } from '../../hooks/appContext';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../Button';
 import { Column, Row } from '../Layout';
@@ -25,24 +26,27 @@ export function SheetLayout({
   children,
 }: SheetLayoutProps): ReactElement {
   const { dismissSheet } = useSheets();
+  const { scrollRef, contentRef } = useScrollToFocusedInput();
   return (
     <>
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         style={styles.scroller}
-        contentContainerStyle={styles.content}
       >
-        <Row>
-          <Column isFlexible>
-            <Text role="heading" variant="headlineSmall">
-              {title}
-            </Text>
-            {subtitle !== undefined && <Text color="mutedText">{subtitle}</Text>}
-          </Column>
-          {hasCloseButton && <IconButton icon="close" label="Close" onPress={dismissSheet} />}
-        </Row>
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <Row>
+            <Column isFlexible>
+              <Text role="heading" variant="headlineSmall">
+                {title}
+              </Text>
+              {subtitle !== undefined && <Text color="mutedText">{subtitle}</Text>}
+            </Column>
+            {hasCloseButton && <IconButton icon="close" label="Close" onPress={dismissSheet} />}
+          </Row>
+          {children}
+        </View>
       </ScrollView>
       {footer && (
         <Row gap="sm" isWrapping style={styles.footer}>
@@ -64,5 +68,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.lg,
   },
-  footer: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  footer: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });

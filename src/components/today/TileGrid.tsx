@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useAppNavigation, useEnvironment } from '../../hooks/appContext';
-import { useContentWidth } from '../../hooks/useLayout';
+import { useAppNavigation } from '../../hooks/appContext';
+import { useTileWidth } from '../../hooks/useLayout';
 import type { CapsuleSummary } from '../../services/queries/capsules';
-import { RADII, SPACING } from '../../theme/tokens';
+import { RADII, SPACING, TILE_GAP } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { TILE_MIN_HEIGHT } from '../CapsuleTile';
 import { Icon } from '../Icon';
@@ -12,19 +12,10 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { LogTile } from './LogTile';
 
-const TILE_GAP = 10;
-/** At the default text size. Larger text needs wider tiles, and so fewer columns. */
-const TILE_MIN_WIDTH = 84;
-
 export function TileGrid({ capsules }: { capsules: CapsuleSummary[] }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { fontScale } = useEnvironment();
-  const gridWidth = useContentWidth() + TILE_GAP;
-  const minColumnWidth = TILE_MIN_WIDTH * Math.max(1, fontScale) + TILE_GAP;
-  const maxColumnCount = gridWidth < 500 ? 3 : 5;
-  const columnCount = Math.max(1, Math.min(maxColumnCount, Math.floor(gridWidth / minColumnWidth)));
-  const width = Math.floor(gridWidth / columnCount) - TILE_GAP;
+  const width = useTileWidth();
 
   return (
     <View style={styles.grid}>

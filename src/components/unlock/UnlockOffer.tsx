@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { PRESET_COLORS } from '../../domain/colors';
 import { FREE_ACTIVE_CAPSULE_LIMIT } from '../../domain/limits';
 import type { UnlockReason } from '../../navigation/types';
 import { CardList, HeroCard } from '../Card';
@@ -8,6 +9,8 @@ import { IconBadge } from '../IconBadge';
 import { Column } from '../Layout';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
+
+const [, CHERRY] = PRESET_COLORS;
 
 const MESSAGES = {
   limit: `The free version has room for ${FREE_ACTIVE_CAPSULE_LIMIT} active capsules, and yours are all in use.`,
@@ -19,7 +22,7 @@ export function UnlockOffer({ reason }: { reason: UnlockReason | undefined }): R
   return (
     <Column gap="lg">
       <HeroCard>
-        <CapsuleTrio size={88} />
+        <CapsuleTrio size={88} color={CHERRY.hex} />
         <Column gap="xs">
           <Text role="heading" variant="headlineLarge" isCentered>
             Unlock Tazzina

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import NativeDatePicker from 'react-native-date-picker';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { DatePickerProps } from '../datePicker';
 
@@ -17,21 +18,27 @@ export function DatePicker({
   accessibilityLabel,
   onChange,
 }: DatePickerProps): ReactElement {
+  // Without it, the enclosing sheet's pan gesture takes a vertical drag away from the wheels.
+  const wheelGesture = Gesture.Native().shouldActivateOnStart(true).disallowInterruption(true);
   const theme = isDark ? 'dark' : 'light';
   return (
-    <NativeDatePicker
-      mode={mode}
-      date={value}
-      minimumDate={minimumDate}
-      maximumDate={maximumDate}
-      onDateChange={onChange}
-      // iOS follows the device's 12/24-hour setting as long as no `locale` is passed.
-      is24hourSource="device"
-      theme={theme}
-      dividerColor={DIVIDER_COLORS[theme]}
-      accessibilityLabel={accessibilityLabel}
-      style={styles.picker}
-    />
+    <GestureDetector gesture={wheelGesture}>
+      <View collapsable={false}>
+        <NativeDatePicker
+          mode={mode}
+          date={value}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          onDateChange={onChange}
+          // iOS follows the device's 12/24-hour setting as long as no `locale` is passed.
+          is24hourSource="device"
+          theme={theme}
+          dividerColor={DIVIDER_COLORS[theme]}
+          accessibilityLabel={accessibilityLabel}
+          style={styles.picker}
+        />
+      </View>
+    </GestureDetector>
   );
 }
 
