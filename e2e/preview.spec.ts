@@ -175,14 +175,20 @@ test('the hue slider changes the hex color', async ({ page }) => {
   await expect(hexInput).not.toHaveValue(initialHex);
 });
 
-test('eight tiles and the Add tile fit above the tab bar', async ({ page }) => {
-  await openPreview(page, 'scenario=week');
+for (const width of [390, 1280]) {
+  test(`eight tiles and the Add tile fit above the tab bar in a window ${width} wide`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width, height: 844 });
+    await openPreview(page, 'scenario=week');
 
-  const addTile = await getButton(page, 'Add a capsule').boundingBox();
-  const tabBar = await page.getByRole('tablist').boundingBox();
+    await waitForAnimations(page);
+    const addTile = await getButton(page, 'Add a capsule').boundingBox();
+    const tabBar = await page.getByRole('tablist').boundingBox();
 
-  expect(addTile.y + addTile.height).toBeLessThan(tabBar.y);
-});
+    expect(addTile.y + addTile.height).toBeLessThan(tabBar.y);
+  });
+}
 
 test('a long history mounts only some of its rows', async ({ page }) => {
   await openPreview(page, 'scenario=decade');

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppFrame } from './components/AppFrame';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ErrorView } from './components/ErrorView';
 import { AppProvider } from './hooks/AppProvider';
@@ -35,7 +36,9 @@ export function App({ platform }: { platform: Platform }): ReactElement {
           {result.status === 'ready' ? (
             <ErrorBoundary>
               <AppProvider services={result.context}>
-                <AppNavigator />
+                <AppFrame>
+                  <AppNavigator />
+                </AppFrame>
               </AppProvider>
             </ErrorBoundary>
           ) : (

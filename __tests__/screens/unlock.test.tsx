@@ -80,6 +80,20 @@ describe('buying', () => {
     expectNoText(UNAVAILABLE);
   });
 
+  test('after the store has recovered shows the price and drops the message', async () => {
+    const { platform } = createInstallation();
+    platform.billing.behavior = 'unavailable';
+    await launchApp(platform);
+    await press('Settings', 'See the unlock');
+    expectText(UNAVAILABLE);
+
+    platform.billing.behavior = 'cancel';
+    await press(BUY);
+
+    expectText('Buy for €4.99');
+    expectNoText(UNAVAILABLE);
+  });
+
   test('from a slow store shows progress, then the message after 15 seconds', async () => {
     await openUnlock({ behavior: 'slow' });
     await press(BUY);

@@ -6,7 +6,7 @@ import { createFakeFileSystem, readBytes, writeBytes } from '../../dev/platform/
 import { createFakeNotifications } from '../../dev/platform/notifications.fake';
 import { createFakeZipArchiver } from '../../dev/platform/zipArchiver.fake';
 
-export const DEFAULT_TIME = '2027-01-11T09:40:00';
+const DEFAULT_TIME = '2027-01-11T09:40:00';
 
 const openConnections = [];
 

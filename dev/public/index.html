@@ -39,6 +39,10 @@
           box-shadow: 0 12px 48px rgb(0 0 0 / 30%);
           transform: translateZ(0);
         }
+        #root {
+          box-sizing: border-box;
+          padding-top: 12px;
+        }
         #dev-panel {
           display: grid;
           gap: 12px;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsStacked } from '../hooks/useLayout';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '../theme/tokens';
@@ -18,6 +18,7 @@ interface ChoicesProps<Value> {
   label: string;
   choices: Choice<Value>[];
   value: Value;
+  hasCheckMark?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -28,56 +29,15 @@ export function buildChoices<Value extends string>(
   return values.map((value) => ({ value, label: labels[value] }));
 }
 
-/** Outlined pills, of which one is selected. They wrap, or scroll from screen edge to screen edge. */
-export function ChipGroup<Value>(
-  props: ChoicesProps<Value> & { isScrolling?: boolean },
-): ReactElement {
-  const styles = useStyles();
-  const group = (
-    <View
-      role="radiogroup"
-      aria-label={props.label}
-      style={[styles.chips, !props.isScrolling && styles.wrapping]}
-    >
-      {props.choices.map(({ value, label }) => {
-        const isSelected = value === props.value;
-        return (
-          <Touchable
-            key={label}
-            role="radio"
-            label={label}
-            aria-checked={isSelected}
-            onPress={() => props.onChange(value)}
-            style={[styles.choice, styles.chip, isSelected && styles.selected]}
-          >
-            <Text variant="labelLarge" color={isSelected ? 'onPrimary' : 'text'}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
-  );
-  if (!props.isScrolling) return group;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {group}
-    </ScrollView>
-  );
+interface RadioGroupProps<Value> extends ChoicesProps<Value> {
+  style: StyleProp<ViewStyle>;
+  choiceStyle: StyleProp<ViewStyle>;
 }
 
-export function SegmentedControl<Value>(
-  props: ChoicesProps<Value> & { hasCheckMark?: boolean },
-): ReactElement {
+function RadioGroup<Value>(props: RadioGroupProps<Value>): ReactElement {
   const styles = useStyles();
-  const isStacked = useIsStacked();
   return (
-    <View role="radiogroup" aria-label={props.label} style={styles.track}>
+    <View role="radiogroup" aria-label={props.label} style={props.style}>
       {props.choices.map(({ value, label }) => {
         const isSelected = value === props.value;
         return (
@@ -87,11 +47,7 @@ export function SegmentedControl<Value>(
             label={label}
             aria-checked={isSelected}
             onPress={() => props.onChange(value)}
-            style={[
-              styles.choice,
-              isStacked ? styles.wrappingSegment : styles.segment,
-              isSelected && styles.selected,
-            ]}
+            style={[styles.choice, props.choiceStyle, isSelected && styles.selected]}
           >
             {isSelected && props.hasCheckMark && <Icon name="check" size={16} color="onPrimary" />}
             <Text variant="labelLarge" color={isSelected ? 'onPrimary' : 'text'} isCentered>
@@ -102,6 +58,36 @@ export function SegmentedControl<Value>(
       })}
     </View>
   );
+}
+
+/** Outlined pills that wrap onto further lines. */
+export function ChipGroup<Value>(props: ChoicesProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <RadioGroup {...props} style={[styles.chips, styles.wrapping]} choiceStyle={styles.chip} />
+  );
+}
+
+/** Outlined pills in one line that scrolls from screen edge to screen edge. */
+export function ChipScroller<Value>(props: ChoicesProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      <RadioGroup {...props} style={styles.chips} choiceStyle={styles.chip} />
+    </ScrollView>
+  );
+}
+
+export function SegmentedControl<Value>(props: ChoicesProps<Value>): ReactElement {
+  const styles = useStyles();
+  const choiceStyle = useIsStacked() ? styles.wrappingSegment : styles.segment;
+  return <RadioGroup {...props} style={styles.track} choiceStyle={choiceStyle} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -26,7 +26,7 @@ import {
   type Settings,
 } from './types';
 
-export const BACKUP_VERSION = 1;
+const BACKUP_VERSION = 1;
 
 export interface BackupData {
   exportedAt: Instant;

@@ -34,7 +34,7 @@ export function getPaceWindow(today: LocalDate): TimeRange {
   return getDateRange(shiftDate(today, 1 - PACE_WINDOW_DAYS), today);
 }
 
-export function calculatePace(usage: CupUsage, today: LocalDate): Pace | null {
+function calculatePace(usage: CupUsage, today: LocalDate): Pace | null {
   if (usage.firstCupAt === null) return null;
   if (usage.recentCupCount >= MIN_CUPS_FOR_PACE) {
     return { cupCount: usage.recentCupCount, dayCount: PACE_WINDOW_DAYS };
@@ -44,7 +44,7 @@ export function calculatePace(usage: CupUsage, today: LocalDate): Pace | null {
 }
 
 /** The pace over the days of use so far, while the first cup is still inside the window. */
-export function calculateEarlyPace(usage: CupUsage, today: LocalDate): Pace | null {
+function calculateEarlyPace(usage: CupUsage, today: LocalDate): Pace | null {
   if (usage.firstCupAt === null || usage.recentCupCount < MIN_CUPS_FOR_PACE) return null;
   const dayCount = countDaysBetween(toLocalDate(usage.firstCupAt), today) + 1;
   return dayCount <= PACE_WINDOW_DAYS ? { cupCount: usage.recentCupCount, dayCount } : null;

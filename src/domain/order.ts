@@ -24,7 +24,7 @@ export interface OrderFormValues {
 }
 
 /** Gives each line its part of `totalMinor` by pod count, so that the parts add up exactly. */
-export function splitOrderTotal(
+function splitOrderTotal(
   lines: Omit<OrderLine, 'pricePaidMinor'>[],
   totalMinor: number,
   currencySymbol: string,

@@ -1,4 +1,5 @@
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createContext, useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, TAB_BAR_HEIGHT, TAB_BAR_INSET, TILE_GAP } from '../theme/tokens';
 import { useEnvironment } from './appContext';
@@ -10,9 +11,12 @@ const MIN_ROW_WIDTH = 240;
 const MIN_TILE_WIDTH = 84;
 const MAX_TILE_COLUMNS = 3;
 
+/** The measured width of `AppFrame`. */
+export const FrameWidthContext = createContext(0);
+
 /** The width between the screen paddings. */
 export function useContentWidth(): number {
-  return useSafeAreaFrame().width - 2 * SPACING.screen;
+  return useContext(FrameWidthContext) - 2 * SPACING.screen;
 }
 
 /** True when the text is so large for the screen that side-by-side parts must stack. */

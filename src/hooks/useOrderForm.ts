@@ -20,7 +20,7 @@ import { useInitialQuery } from './useQuery';
 import { useOfferRepricing } from './useRepricing';
 import { useUnlockGate } from './useUnlockGate';
 
-export type OrderControl = Control<OrderFormValues, unknown, Order>;
+type OrderControl = Control<OrderFormValues, unknown, Order>;
 
 export interface OrderForm {
   control: OrderControl;

@@ -50,14 +50,15 @@ export function useReportLostUnlock(): (archivedNames: string[]) => void {
   );
 }
 
-/** Undefined while loading, and null when the store is unavailable. */
-export function useUnlockPrice(): string | null | undefined {
+/** `price` is undefined while loading, and null when the store is unavailable. */
+export function useUnlockPrice(): { price: string | null | undefined; reloadPrice: () => void } {
   const services = useServices();
   const [price, setPrice] = useState<string | null>();
+  const isLoading = price === undefined;
   useEffect(() => {
-    void loadUnlockPrice(services).then(setPrice);
-  }, [services]);
-  return price;
+    if (isLoading) void loadUnlockPrice(services).then(setPrice);
+  }, [services, isLoading]);
+  return { price, reloadPrice: () => setPrice(undefined) };
 }
 
 export function usePurchases(): Purchases {

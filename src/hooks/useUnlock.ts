@@ -21,7 +21,7 @@ export function useUnlock(): Unlock {
   const runAction = useRunAction();
   const { openSheet } = useSheets();
   const purchases = usePurchases();
-  const price = useUnlockPrice();
+  const { price, reloadPrice } = useUnlockPrice();
   const { unlocked } = useQuery(loadSettings);
 
   // Watching the flag also covers a purchase that completes late or is approved elsewhere.
@@ -42,10 +42,17 @@ export function useUnlock(): Unlock {
     navigation.goBack();
   }
 
+  function startTask(task: () => void): void {
+    if (price === null) reloadPrice();
+    task();
+  }
+
   const isPriceMissing = price === null && !purchases.runningTask;
   return {
     ...purchases,
     notice: purchases.notice ?? (isPriceMissing ? STORE_UNAVAILABLE : null),
+    buy: () => startTask(purchases.buy),
+    restore: () => startTask(purchases.restore),
     price: price ?? null,
     isPriceLoading: price === undefined,
     archiveInstead: () => void runAction(archiveInstead),

@@ -4,7 +4,7 @@ import { archiveCapsulesOverLimit } from './activeLimit';
 import { commitChange } from './commitChange';
 import type { ServiceContext } from './context';
 
-export const STORE_TIMEOUT_MS = 15_000;
+const STORE_TIMEOUT_MS = 15_000;
 
 export interface EntitlementResult {
   entitlement: Entitlement;

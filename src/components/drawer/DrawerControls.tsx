@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../hooks/appContext';
 import type { Drawer } from '../../hooks/useDrawer';
 import { Banner } from '../Banner';
 import { IconButton } from '../Button';
-import { ChipGroup, type Choice } from '../Choices';
+import { ChipScroller, type Choice } from '../Choices';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
 import { Input } from '../Input';
@@ -59,12 +59,11 @@ export function DrawerControls({ drawer }: { drawer: Drawer }): ReactElement {
         />
       )}
       {drawer.hasOpinions ? (
-        <ChipGroup
+        <ChipScroller
           label="Method"
           choices={FILTER_CHOICES}
           value={drawer.method}
           onChange={drawer.setMethod}
-          isScrolling
         />
       ) : (
         <EmptyState

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { sumValues } from '../../domain/arithmetic';
 
-export const DONUT_SIZE = 120;
+const DONUT_SIZE = 120;
 const THICKNESS = 22;
 const CENTER = DONUT_SIZE / 2;
 const RADIUS = CENTER - THICKNESS / 2;

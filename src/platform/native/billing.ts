@@ -2,7 +2,7 @@ import type { StoreBillingModule, StorePurchase } from '../../../modules/store-b
 import type { Billing, Entitlement, PurchaseOutcome } from '../billing';
 
 /** The non-consumable's id in both App Store Connect and the Play Console. */
-export const UNLOCK_PRODUCT_ID = 'app.tazzina.unlock';
+const UNLOCK_PRODUCT_ID = 'app.tazzina.unlock';
 
 function hasState(purchases: StorePurchase[], state: StorePurchase['state']): boolean {
   return purchases.some((purchase) => purchase.state === state);
