@@ -140,15 +140,20 @@ test('dragging across a tile logs nothing', async ({ page }) => {
   await expect(getButton(page, 'Log Napoli Nero, 24 in stock')).toBeVisible();
 });
 
-test('a sheet opens again right after one has closed', async ({ page }) => {
-  await openPreview(page, 'scenario=week');
-  await press(page, 'Logging for Today');
-  await choose(page, 'Yesterday');
+for (const reducedMotion of ['no-preference', 'reduce']) {
+  test(`a sheet opens again right after one has closed, with motion set to ${reducedMotion}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await openPreview(page, 'scenario=week');
+    await press(page, 'Logging for Today');
+    await choose(page, 'Yesterday');
 
-  await press(page, 'Logging for Yesterday');
+    await press(page, 'Logging for Yesterday');
 
-  await expect(getButton(page, 'Pick a date')).toBeInViewport();
-});
+    await expect(getButton(page, 'Pick a date')).toBeInViewport();
+  });
+}
 
 test('Escape asks before a sheet’s input is discarded', async ({ page }) => {
   await openPreview(page, 'scenario=week');

@@ -79,6 +79,16 @@ describe('the currency symbol', () => {
     expectText(/^Amounts look like lei\s1,234\.50$/);
   });
 
+  test('that was typed is not discarded without a question', async () => {
+    await openSettings();
+    await press(/^Currency symbol/);
+    await fill({ Symbol: 'lei' });
+
+    await press('Close');
+
+    expectText('Discard changes?');
+  });
+
   test('cannot be empty', async () => {
     await openSettings();
     await press(/^Currency symbol/);

@@ -12,6 +12,7 @@ import * as v from 'valibot';
 import { parseHexColor } from '../../domain/colors';
 import { hexColorSchema } from '../../domain/inputSchemas';
 import type { SheetProps } from '../../hooks/sheetTypes';
+import { useSheetDiscardGuard } from '../../hooks/useDiscardGuard';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '../../theme/tokens';
 import { Button } from '../Button';
 import { CapsuleDrawing } from '../CapsuleDrawing';
@@ -21,11 +22,12 @@ import { footerStyles, SheetLayout } from './SheetLayout';
 
 const colorFormSchema = v.object({ hex: hexColorSchema });
 
-export function ColorSheet({ params, close }: SheetProps<'color'>): ReactElement {
-  const { control, handleSubmit, setValue } = useForm({
+export function ColorSheet({ params, close, setDirty }: SheetProps<'color'>): ReactElement {
+  const { control, handleSubmit, setValue, formState } = useForm({
     defaultValues: { hex: params.color },
     resolver: valibotResolver(colorFormSchema),
   });
+  useSheetDiscardGuard(formState.isDirty, setDirty);
   const color = parseHexColor(useWatch({ control, name: 'hex' })) ?? params.color;
   return (
     <SheetLayout
@@ -46,7 +48,10 @@ export function ColorSheet({ params, close }: SheetProps<'color'>): ReactElement
         adaptSpectrum
         style={styles.picker}
         onCompleteJS={({ hex }) =>
-          setValue('hex', hex.slice(0, 7).toUpperCase(), { shouldValidate: true })
+          setValue('hex', hex.slice(0, 7).toUpperCase(), {
+            shouldDirty: true,
+            shouldValidate: true,
+          })
         }
       >
         {/* Horizontal sliders, because a vertical drag would move the sheet. */}

@@ -8,6 +8,7 @@ import { createFormatter } from '../../domain/formatter';
 import { currencySymbolSchema } from '../../domain/inputSchemas';
 import { useUiState } from '../../hooks/appContext';
 import type { SheetProps } from '../../hooks/sheetTypes';
+import { useSheetDiscardGuard } from '../../hooks/useDiscardGuard';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ChipGroup } from '../Choices';
@@ -19,12 +20,13 @@ export const SAMPLE_AMOUNT_MINOR = 123_450;
 const SYMBOL_CHOICES = COMMON_CURRENCY_SYMBOLS.map((symbol) => ({ value: symbol, label: symbol }));
 const currencyFormSchema = v.object({ symbol: currencySymbolSchema });
 
-export function CurrencySheet({ params, close }: SheetProps<'currency'>): ReactElement {
+export function CurrencySheet({ params, close, setDirty }: SheetProps<'currency'>): ReactElement {
   const preferences = useUiState((state) => state.preferences);
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     defaultValues: { symbol: params.currencySymbol },
     resolver: valibotResolver(currencyFormSchema),
   });
+  useSheetDiscardGuard(formState.isDirty, setDirty);
   const parsed = v.safeParse(currencySymbolSchema, useWatch({ control, name: 'symbol' }));
   const symbol = parsed.success ? parsed.output : params.currencySymbol;
   const sample = createFormatter(preferences, symbol).formatMoney(SAMPLE_AMOUNT_MINOR);
@@ -44,7 +46,7 @@ export function CurrencySheet({ params, close }: SheetProps<'currency'>): ReactE
         label="Common symbols"
         choices={SYMBOL_CHOICES}
         value={symbol}
-        onChange={(value) => setValue('symbol', value, { shouldValidate: true })}
+        onChange={(value) => setValue('symbol', value, { shouldDirty: true, shouldValidate: true })}
       />
       <TextField
         control={control}
