@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './e2e/support/findChromium';
+import { findChromium } from './scripts/find-chromium';
 
 const PREVIEW_URL = 'http://localhost:8081';
 

@@ -1,23 +1,9 @@
 // Renders the SVG files in assets/artwork/ to the icons and launch images of both native projects.
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { chromium } from '@playwright/test';
 
 import { IMAGES } from './artwork/images.mjs';
+import { findChromium } from './find-chromium.js';
 import { readProjectFile, resolveProjectPath } from './project-paths.mjs';
-
-function findChromium() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    process.env.PATH.split(path.delimiter)
-      .map((directory) => path.join(directory, 'chromium'))
-      .find((candidatePath) => existsSync(candidatePath));
-  if (!executablePath) {
-    throw new Error('No `chromium` executable is on PATH, and CHROMIUM_PATH is not set.');
-  }
-  return executablePath;
-}
 
 function createHtml({ layers, style = '' }) {
   const layerElements = layers.map(

@@ -1,9 +1,8 @@
-import { syncLowStockAlerts } from '../../src/services/alerts';
 import { updateCapsule } from '../../src/services/capsules';
 import { logCup } from '../../src/services/cups';
-import { getPhotoDirectory, removeOrphanedPhotos } from '../../src/services/photos';
+import { runLaunchTasks } from '../../src/services/launch';
+import { getPhotoDirectory } from '../../src/services/photos';
 import { loadCapsules } from '../../src/services/queries/capsules';
-import { removeStagingFiles } from '../../src/services/staging';
 import { getCapsule, openContext } from '../support/fixtures';
 
 /** Silences `console.warn` in the enclosing suite, whose tests cause failures on purpose. */
@@ -18,9 +17,7 @@ export function silenceWarnings() {
 /** Opens the services and runs the synchronization and cleanup of a launch. */
 export async function launchApp(platform) {
   const context = openContext(platform);
-  await syncLowStockAlerts(context);
-  await removeStagingFiles(context);
-  await removeOrphanedPhotos(context);
+  await runLaunchTasks(context);
   return context;
 }
 

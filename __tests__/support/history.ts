@@ -1,8 +1,8 @@
 import { shiftDate } from '../../src/domain/calendar';
-import { updateCapsule } from '../../src/services/capsules';
 import { getToday } from '../../src/services/context';
 import { logCup } from '../../src/services/cups';
-import { addCapsule, getCapsule, waitUntilIdle } from './fixtures';
+import { editCapsule } from '../services/helpers';
+import { addCapsule, waitUntilIdle } from './fixtures';
 
 /** Logs `cupsPerDay` cups on each of the last `dayCount` days, today included. */
 export function logDailyCups(context, capsuleId, cupsPerDay, dayCount) {
@@ -19,11 +19,7 @@ export async function addCapsuleWithPace(
 ) {
   const id = await addCapsule(context, { ...overrides, stock: 9999 });
   logDailyCups(context, id, cupsPerDay, 14);
-  await updateCapsule(context, id, {
-    ...getCapsule(context, id),
-    photo: { kind: 'unchanged' },
-    stock,
-  });
+  await editCapsule(context, id, { stock });
   await waitUntilIdle(context);
   return id;
 }

@@ -4,6 +4,7 @@ import { createFakeBilling } from '../../dev/billing.fake';
 import { wrapSqlJsDatabase } from '../../dev/platform/database.fake';
 import { createFakeFileSystem, readBytes, writeBytes } from '../../dev/platform/fileSystem.fake';
 import { createFakeNotifications } from '../../dev/platform/notifications.fake';
+import { FAKE_PREFERENCES } from '../../dev/platform/preferences.fake';
 import { createFakeZipArchiver } from '../../dev/platform/zipArchiver.fake';
 
 const DEFAULT_TIME = '2027-01-11T09:40:00';
@@ -57,16 +58,7 @@ export function createTestPlatform({ time = DEFAULT_TIME, preferences = {} } = {
     device: {
       appVersion: '1.0.0',
       getTime: () => currentTime,
-      getPreferences: () => ({
-        locale: 'en-GB',
-        currencyCode: 'EUR',
-        currencySymbol: '€',
-        decimalSeparator: '.',
-        groupSeparator: ',',
-        uses24HourClock: true,
-        fontScale: 1,
-        ...preferences,
-      }),
+      getPreferences: () => ({ ...FAKE_PREFERENCES, ...preferences }),
       subscribeToForeground(listener) {
         foregroundListeners.add(listener);
         return () => foregroundListeners.delete(listener);

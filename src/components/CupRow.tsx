@@ -5,6 +5,7 @@ import { METHOD_LABELS } from '../domain/labels';
 import { useEnvironment, useSheets } from '../hooks/appContext';
 import type { CupEntry } from '../services/queries/capsules';
 import { CapsuleThumbnail } from './CapsuleThumbnail';
+import { CardList } from './Card';
 import { ListRow } from './ListRow';
 
 interface CupRowProps extends CupEntry {
@@ -22,7 +23,7 @@ export function CupRow({ cup, capsule, heading }: CupRowProps): ReactElement {
       : formatter.formatRelativeDate(toLocalDate(cup.drankAt), today);
   const time = formatter.formatTime(cup.drankAt);
   const method = METHOD_LABELS[cup.method];
-  const cost = cup.costMinor === null ? 'No price' : formatter.formatMoney(cup.costMinor);
+  const cost = formatter.formatPrice(cup.costMinor);
   return (
     <ListRow
       title={title}
@@ -32,5 +33,15 @@ export function CupRow({ cup, capsule, heading }: CupRowProps): ReactElement {
       leading={heading === 'capsule' && <CapsuleThumbnail capsule={capsule} />}
       onPress={() => void openSheet('cup', { cup, capsule })}
     />
+  );
+}
+
+export function DayCupList({ cups }: { cups: CupEntry[] }): ReactElement {
+  return (
+    <CardList>
+      {cups.map((entry) => (
+        <CupRow key={entry.cup.id} heading="capsule" {...entry} />
+      ))}
+    </CardList>
   );
 }

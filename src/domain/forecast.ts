@@ -3,7 +3,7 @@ import type { Instant, LocalDate, TimeRange } from './types';
 
 const PACE_WINDOW_DAYS = 14;
 const MIN_CUPS_FOR_PACE = 3;
-const MAX_FORECAST_DAYS = 365;
+export const MAX_FORECAST_DAYS = 365;
 
 export interface CupUsage {
   cupCount: number;

@@ -32,6 +32,8 @@ export type DateStyle = keyof typeof DATE_STYLES;
 export interface Formatter {
   currencySymbol: string;
   formatMoney(amountMinor: number): string;
+  /** Like `formatMoney`, with "No price" for null. */
+  formatPrice(amountMinor: number | null): string;
   /** The amount as it would be typed into a price field. */
   formatMoneyInput(amountMinor: number): string;
   formatInteger(value: number): string;
@@ -110,6 +112,8 @@ export function createFormatter(preferences: LocalePreferences, currencySymbol: 
     formatTime,
     formatHour,
     formatMoney: (amountMinor) => formatMoney(amountMinor, moneyStyle),
+    formatPrice: (amountMinor) =>
+      amountMinor === null ? 'No price' : formatMoney(amountMinor, moneyStyle),
     formatMoneyInput: (amountMinor) => formatAmount(amountMinor, currencySymbol, decimalSeparator),
     formatInteger: (value) => groupDigits(value, groupSeparator),
     formatCount: (count, noun) => `${groupDigits(count, groupSeparator)} ${pluralize(count, noun)}`,

@@ -25,6 +25,17 @@ export function getDrankAt(date: LocalDate, now: Instant): Instant {
   return toInstant(date, BACKDATED_CUP_HOUR);
 }
 
+/** Why a cup cannot move from `storedAt` to `drankAt`, in the user's words; undefined when it can. */
+export function getCupTimeError(
+  drankAt: Instant,
+  storedAt: Instant,
+  now: Instant,
+): string | undefined {
+  return drankAt !== storedAt && drankAt > now
+    ? 'That time is still to come. Choose an earlier one.'
+    : undefined;
+}
+
 export function getGreeting(now: Instant): string {
   const hour = new Date(now).getHours();
   if (hour >= 5 && hour < 12) return 'Good morning';

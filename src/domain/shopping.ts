@@ -20,10 +20,13 @@ export function getWarningDaysLeft({ stock, forecast }: ShoppingCandidate): numb
   return forecast.warningPace ? calculateDaysLeft(stock, forecast.warningPace) : Infinity;
 }
 
+function isEligibleForRestock({ status, verdict }: ShoppingCandidate): boolean {
+  return status === 'active' && verdict !== 'skip';
+}
+
 /** An active capsule, not marked Skip, that is out of stock or low. */
 export function needsRestock(capsule: ShoppingCandidate): boolean {
-  const isEligible = capsule.status === 'active' && capsule.verdict !== 'skip';
-  return isEligible && (capsule.stock === 0 || capsule.forecast.isLow);
+  return isEligibleForRestock(capsule) && (capsule.stock === 0 || capsule.forecast.isLow);
 }
 
 /** The capsules that need a restock now or run out within `horizonDays`, soonest first. */
@@ -32,7 +35,7 @@ export function selectCapsulesToBuy<Candidate extends ShoppingCandidate>(
   horizonDays: number,
 ): Candidate[] {
   return capsules
-    .filter((capsule) => capsule.status === 'active' && capsule.verdict !== 'skip')
+    .filter(isEligibleForRestock)
     .filter((capsule) => needsRestock(capsule) || getWarningDaysLeft(capsule) <= horizonDays)
     .sort((a, b) => getWarningDaysLeft(a) - getWarningDaysLeft(b));
 }
@@ -66,4 +69,17 @@ export function estimatePrice(
     currencySymbol,
   );
   return Math.min(priceMinor, MAX_PRICE_MINOR);
+}
+
+/** The pack size and price of buying `packs` more like those of `lastRestock`. */
+export function estimatePurchase(
+  lastRestock: Restock | null,
+  packs: number,
+  currencySymbol: string,
+): { podsPerPack: number; estimateMinor: number | null } {
+  const podsPerPack = getPackSize(lastRestock);
+  return {
+    podsPerPack,
+    estimateMinor: estimatePrice(lastRestock, packs * podsPerPack, currencySymbol),
+  };
 }

@@ -22,6 +22,7 @@ export interface SheetState {
   /** The close button, a swipe, a backdrop press and Android's back all dismiss the top sheet. */
   dismissSheet(): Promise<void>;
   askToConfirm(params: DialogParams): Promise<boolean>;
+  askToDelete(title: string, message: string): Promise<boolean>;
   askToDiscard(): Promise<boolean>;
   showMessage(title: string, message: string): Promise<void>;
   /** Blocks the app with a progress sheet until `task` settles. */
@@ -68,6 +69,15 @@ export function createSheetStore(): StoreApi<SheetState> {
     },
 
     askToConfirm: async (params) => (await get().openSheet('dialog', params)) === true,
+
+    askToDelete: (title, message) =>
+      get().askToConfirm({
+        title,
+        message,
+        confirmLabel: 'Delete',
+        cancelLabel: 'Cancel',
+        isDestructive: true,
+      }),
 
     askToDiscard: () =>
       get().askToConfirm({

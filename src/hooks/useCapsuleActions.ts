@@ -24,7 +24,7 @@ export function useCapsuleDetail(capsuleId: string): CapsuleDetail | null {
 export function useCapsuleActions({ id, name, cupCount }: CapsuleSummary): CapsuleActions {
   const services = useServices();
   const { formatter } = useEnvironment();
-  const { askToConfirm } = useSheets();
+  const { askToDelete } = useSheets();
   const { runWithinLimit } = useUnlockGate();
   const runAction = useRunAction();
   const showSnackbar = useShowSnackbar();
@@ -41,13 +41,10 @@ export function useCapsuleActions({ id, name, cupCount }: CapsuleSummary): Capsu
         showSnackbar(`${name} is back on Today`);
       }),
     async remove() {
-      const isConfirmed = await askToConfirm({
-        title: `Delete ${name}?`,
-        message: `This also deletes its ${formatter.formatCount(cupCount, 'logged cup')}, restocks and ratings, and cannot be undone. Archive it instead to keep its history.`,
-        confirmLabel: 'Delete',
-        cancelLabel: 'Cancel',
-        isDestructive: true,
-      });
+      const isConfirmed = await askToDelete(
+        `Delete ${name}?`,
+        `This also deletes its ${formatter.formatCount(cupCount, 'logged cup')}, restocks and ratings, and cannot be undone. Archive it instead to keep its history.`,
+      );
       if (!isConfirmed) return false;
       return runAction(() => {
         deleteCapsule(services, id);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { toInstant, toLocalDate, toLocalTime } from '../domain/calendar';
+import { getCupTimeError } from '../domain/logDate';
 import type { Instant, Method } from '../domain/types';
 import { getNow } from '../services/context';
 import { deleteCup, updateCup } from '../services/cups';
@@ -12,7 +13,7 @@ import { useSheetDiscardGuard } from './useDiscardGuard';
 export interface CupForm {
   drankAt: Instant;
   method: Method;
-  isTimeInFuture: boolean;
+  timeError: string | undefined;
   setTime(time: Date): void;
   setMethod(method: Method): void;
   save(): void;
@@ -28,11 +29,11 @@ export function useCupForm({
   const services = useServices();
   const runAction = useRunAction();
   const showSnackbar = useShowSnackbar();
-  const { askToConfirm, openSheet } = useSheets();
+  const { askToDelete, openSheet } = useSheets();
   const [drankAt, setDrankAt] = useState(cup.drankAt);
   const [method, setMethod] = useState(cup.method);
   const isDirty = drankAt !== cup.drankAt || method !== cup.method;
-  const isTimeInFuture = drankAt !== cup.drankAt && drankAt > getNow(services);
+  const timeError = getCupTimeError(drankAt, cup.drankAt, getNow(services));
   useSheetDiscardGuard(isDirty, setDirty);
 
   /** Takes only the wall-clock time from the picker; the cup stays on its date. */
@@ -43,21 +44,18 @@ export function useCupForm({
   }
 
   function save(): void {
-    if (isTimeInFuture) return;
+    if (timeError) return;
     updateCup(services, cup.id, { drankAt, method });
     close();
   }
 
   async function remove(): Promise<void> {
-    const isConfirmed = await askToConfirm({
-      title: 'Delete this cup?',
-      message: cup.stockDecremented
+    const isConfirmed = await askToDelete(
+      'Delete this cup?',
+      cup.stockDecremented
         ? 'Its pod goes back into stock.'
         : 'It was logged at stock 0, so the stock stays as it is.',
-      confirmLabel: 'Delete',
-      cancelLabel: 'Cancel',
-      isDestructive: true,
-    });
+    );
     if (!isConfirmed) return;
     deleteCup(services, cup.id);
     close();
@@ -73,7 +71,7 @@ export function useCupForm({
   return {
     drankAt,
     method,
-    isTimeInFuture,
+    timeError,
     setTime,
     setMethod,
     rate,

@@ -3,8 +3,7 @@ import { useEffect } from 'react';
 import { syncLowStockAlerts } from '../services/alerts';
 import { getNow, invalidateQueries } from '../services/context';
 import { refreshEntitlement } from '../services/entitlement';
-import { removeOrphanedPhotos } from '../services/photos';
-import { removeStagingFiles } from '../services/staging';
+import { runLaunchTasks } from '../services/launch';
 import { useServices, useStores } from './appContext';
 import { useReportLostUnlock } from './usePurchases';
 
@@ -60,9 +59,7 @@ export function useLifecycle(): void {
   useEntitlementRefresh();
   useEffect(() => {
     const { device } = services.platform;
-    void syncLowStockAlerts(services);
-    void removeStagingFiles(services);
-    void removeOrphanedPhotos(services);
+    void runLaunchTasks(services);
     return device.subscribeToForeground(() => {
       uiStore.setState({ preferences: device.getPreferences(), logDateSelection: null });
       invalidateQueries(services);

@@ -9,7 +9,7 @@ import {
   type OrderFormValues,
   type OrderPricing,
 } from '../domain/order';
-import { estimatePrice, getPackSize } from '../domain/shopping';
+import { estimatePurchase } from '../domain/shopping';
 import type { OrderQuantity } from '../navigation/types';
 import { loadShoppingCapsules, type ShoppingCapsule } from '../services/queries/shopping';
 import { recordOrder } from '../services/restocks';
@@ -50,10 +50,9 @@ export function useOrderForm(quantities: OrderQuantity[]): OrderForm {
     date: today,
     total: '',
     lines: lines.map(({ capsule: { id, lastRestock }, packs }) => {
-      const podsPerPack = getPackSize(lastRestock);
-      const estimateMinor = estimatePrice(
+      const { podsPerPack, estimateMinor } = estimatePurchase(
         lastRestock,
-        packs * podsPerPack,
+        packs,
         formatter.currencySymbol,
       );
       const pricePaidMinor =

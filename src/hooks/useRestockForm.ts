@@ -38,7 +38,7 @@ export function useRestockForm({ params, close, setDirty }: SheetProps<'restock'
   const { capsuleId, restock } = params;
   const services = useServices();
   const { formatter, today } = useEnvironment();
-  const { askToConfirm } = useSheets();
+  const { askToDelete } = useSheets();
   const runAction = useRunAction();
   const submitOnce = useSubmitOnce();
   const showSnackbar = useShowSnackbar();
@@ -97,13 +97,10 @@ export function useRestockForm({ params, close, setDirty }: SheetProps<'restock'
 
   async function remove(): Promise<void> {
     if (!restock) return;
-    const isConfirmed = await askToConfirm({
-      title: 'Delete this restock?',
-      message: `The stock goes down by ${formatCount(restock.pods, 'pod')}, but not below 0.`,
-      confirmLabel: 'Delete',
-      cancelLabel: 'Cancel',
-      isDestructive: true,
-    });
+    const isConfirmed = await askToDelete(
+      'Delete this restock?',
+      `The stock goes down by ${formatCount(restock.pods, 'pod')}, but not below 0.`,
+    );
     if (isConfirmed) finishChange(deleteRestock(services, restock.id), 'Restock deleted');
   }
 

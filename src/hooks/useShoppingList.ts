@@ -4,8 +4,7 @@ import { sumValues } from '../domain/arithmetic';
 import { formatCount } from '../domain/labels';
 import {
   DEFAULT_HORIZON_DAYS,
-  estimatePrice,
-  getPackSize,
+  estimatePurchase,
   selectCapsulesToBuy,
   suggestPacks,
 } from '../domain/shopping';
@@ -61,13 +60,11 @@ export function useShoppingList(): ShoppingList {
   const lines = [...dueCapsules, ...addedCapsules]
     .map((capsule) => {
       const packs = chosenPacks.get(capsule.id) ?? suggestPacks(capsule, horizonDays);
-      const podsPerPack = getPackSize(capsule.lastRestock);
-      const estimateMinor = estimatePrice(
-        capsule.lastRestock,
-        packs * podsPerPack,
-        formatter.currencySymbol,
-      );
-      return { capsule, packs, podsPerPack, estimateMinor };
+      return {
+        capsule,
+        packs,
+        ...estimatePurchase(capsule.lastRestock, packs, formatter.currencySymbol),
+      };
     })
     .filter((line) => line.packs > 0);
   const estimates = lines.flatMap((line) => line.estimateMinor ?? []);

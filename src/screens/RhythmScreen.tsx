@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { CardList } from '../components/Card';
 import { buildChoices, SegmentedControl } from '../components/Choices';
-import { CupRow } from '../components/CupRow';
+import { DayCupList } from '../components/CupRow';
 import { TabHeader } from '../components/Headers';
 import { Column } from '../components/Layout';
 import { ChartCard } from '../components/rhythm/ChartCard';
@@ -40,11 +39,7 @@ export function RhythmScreen(): ReactElement {
       {cups.length > 0 && (
         <>
           <SectionHeader title="The day’s cups" />
-          <CardList>
-            {cups.map((entry) => (
-              <CupRow key={entry.cup.id} heading="capsule" {...entry} />
-            ))}
-          </CardList>
+          <DayCupList cups={cups} />
         </>
       )}
     </Screen>

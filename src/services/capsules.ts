@@ -8,7 +8,6 @@ import {
   selectNextSortIndex,
   updateCapsuleRow,
 } from '../database/capsules';
-import { insertRestocks } from '../database/restocks';
 import { selectSettings } from '../database/settings';
 import { isPresetColor } from '../domain/colors';
 import { UserFacingError } from '../domain/errors';
@@ -18,7 +17,7 @@ import { assertActiveLimit } from './activeLimit';
 import { commitChange } from './commitChange';
 import { getNow, getToday, type ServiceContext } from './context';
 import { commitWithPhoto, removeOrphanedPhotos } from './photos';
-import { buildRestock } from './restocks';
+import { writeRestock } from './restocks';
 
 /** An undefined `stock` leaves the stored stock as it is; a number is a recount. */
 export type CapsuleChanges = Omit<CapsuleInput, 'stock' | 'podsPerPack' | 'packPriceMinor'> & {
@@ -64,7 +63,7 @@ export function createCapsule(context: ServiceContext, input: CapsuleInput): Pro
         podsPerPack,
         pricePaidMinor: packPriceMinor,
       };
-      insertRestocks(database, [buildRestock(context, id, pack)]);
+      writeRestock(context, id, { ...pack, isAlreadyInStock: true });
     }
     return id;
   }

@@ -4,7 +4,7 @@ import { adjustStock, selectCupDefaults } from '../database/capsules';
 import { deleteCupRow, findCup, insertCups, updateCupRow } from '../database/cupLogs';
 import { calculateCostPerCup } from '../domain/cost';
 import { UserFacingError } from '../domain/errors';
-import { getDrankAt } from '../domain/logDate';
+import { getCupTimeError, getDrankAt } from '../domain/logDate';
 import type { CupLog, LocalDate, Method } from '../domain/types';
 import { commitChange } from './commitChange';
 import { getNow, type ServiceContext } from './context';
@@ -72,9 +72,8 @@ export function updateCup(
 ): void {
   const cup = findCup(context.database, id);
   if (!cup) throw new UserFacingError('This cup has been deleted.');
-  if (drankAt !== cup.drankAt && drankAt > getNow(context)) {
-    throw new UserFacingError('That time is still to come. Choose an earlier one.');
-  }
+  const timeError = getCupTimeError(drankAt, cup.drankAt, getNow(context));
+  if (timeError) throw new UserFacingError(timeError);
   commitChange(
     context,
     () => updateCupRow(context.database, id, { drankAt, method }),

@@ -1,5 +1,5 @@
 import { selectCupDefaults } from '../database/capsules';
-import { countCupsToReprice, updateCupCosts } from '../database/cupLogs';
+import { countCupsToReprice, updateCupCosts, type RepricingScope } from '../database/cupLogs';
 import { toInstant } from '../domain/calendar';
 import { calculateCostPerCup } from '../domain/cost';
 import type { LocalDate } from '../domain/types';
@@ -17,6 +17,14 @@ export interface RepricingOffer {
   cupCount: number;
 }
 
+function toScope({
+  capsuleId,
+  costMinor,
+  sinceDate,
+}: Omit<RepricingOffer, 'cupCount'>): RepricingScope {
+  return { capsuleId, costMinor, since: sinceDate === null ? null : toInstant(sinceDate) };
+}
+
 export function getCostPerCup(database: Database, capsuleId: string): number | null {
   const defaults = selectCupDefaults(database, capsuleId);
   return calculateCostPerCup(defaults, defaults.currencySymbol);
@@ -29,16 +37,12 @@ export function buildRepricingOffer(
   sinceDate: LocalDate | null,
 ): RepricingOffer | null {
   const costMinor = getCostPerCup(database, capsuleId);
-  const since = sinceDate === null ? null : toInstant(sinceDate);
-  const cupCount = countCupsToReprice(database, { capsuleId, costMinor, since });
+  const cupCount = countCupsToReprice(database, toScope({ capsuleId, costMinor, sinceDate }));
   return cupCount === 0 ? null : { capsuleId, costMinor, sinceDate, cupCount };
 }
 
 export function applyRepricing(context: ServiceContext, offers: RepricingOffer[]): void {
   commitChange(context, () => {
-    for (const { capsuleId, costMinor, sinceDate } of offers) {
-      const since = sinceDate === null ? null : toInstant(sinceDate);
-      updateCupCosts(context.database, { capsuleId, costMinor, since });
-    }
+    for (const offer of offers) updateCupCosts(context.database, toScope(offer));
   });
 }

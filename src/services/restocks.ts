@@ -30,23 +30,16 @@ function getRestockFields(input: RestockInput): Omit<Restock, 'id' | 'capsuleId'
   return { date, packs, podsPerPack, pricePaidMinor, pods: packs * podsPerPack };
 }
 
-export function buildRestock(
-  context: ServiceContext,
-  capsuleId: string,
-  input: RestockInput,
-): Restock {
-  assertNotFuture(context, input.date);
-  return { id: createId(), capsuleId, ...getRestockFields(input) };
-}
-
-function writeRestock(
+/** Call it inside `commitChange`. */
+export function writeRestock(
   context: ServiceContext,
   capsuleId: string,
   input: NewRestock,
 ): RepricingOffer | null {
   const { database } = context;
   const isFirstPrice = getCostPerCup(database, capsuleId) === null;
-  const restock = buildRestock(context, capsuleId, input);
+  assertNotFuture(context, input.date);
+  const restock = { id: createId(), capsuleId, ...getRestockFields(input) };
   insertRestocks(database, [restock]);
   if (!input.isAlreadyInStock) adjustStock(database, capsuleId, restock.pods);
   return isFirstPrice ? buildRepricingOffer(database, capsuleId, null) : null;

@@ -85,7 +85,7 @@ export function CapsuleHero({ capsule }: { capsule: CapsuleSummary }): ReactElem
         <RunOutStatistic capsule={capsule} />
         <Statistic
           label="Per cup"
-          value={costPerCupMinor === null ? 'No price' : formatter.formatMoney(costPerCupMinor)}
+          value={formatter.formatPrice(costPerCupMinor)}
           isPhrase={costPerCupMinor === null}
         />
       </StatisticRow>

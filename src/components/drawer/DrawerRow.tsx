@@ -20,8 +20,7 @@ export function DrawerRow({ capsule, rating, method }: DrawerRowProps): ReactEle
   const navigation = useAppNavigation();
   const { formatter } = useEnvironment();
   const isArchived = capsule.status === 'archived';
-  const cost =
-    capsule.costPerCupMinor === null ? 'No price' : formatter.formatMoney(capsule.costPerCupMinor);
+  const cost = formatter.formatPrice(capsule.costPerCupMinor);
   const unratedText = method ? `${METHOD_LABELS[method]}: not rated` : 'Not rated yet';
   const ratingText = rating ? METHOD_LABELS[rating.method] : unratedText;
   const labelParts = [

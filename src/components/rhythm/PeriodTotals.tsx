@@ -44,7 +44,7 @@ export function PeriodTotals({ rhythm }: { rhythm: Rhythm }): ReactElement {
         <Statistic
           surface="card"
           label="Spent"
-          value={hasSpend ? formatter.formatMoney(totals.spendMinor) : 'No price'}
+          value={formatter.formatPrice(hasSpend ? totals.spendMinor : null)}
           isPhrase={!hasSpend}
         />
         <Statistic surface="card" label="Cups a day" value={formatter.formatDecimal(cupsPerDay)} />

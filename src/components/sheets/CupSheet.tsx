@@ -32,12 +32,7 @@ export function CupSheet(props: SheetProps<'cup'>): ReactElement {
         />
       </Row>
       <MethodChips value={form.method} onChange={form.setMethod} />
-      <Field
-        label="Time"
-        error={
-          form.isTimeInFuture ? 'That time is still to come. Choose an earlier one.' : undefined
-        }
-      >
+      <Field label="Time" error={form.timeError}>
         <InlinePicker
           mode="time"
           accessibilityLabel="Time"

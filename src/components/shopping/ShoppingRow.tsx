@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MAX_FORECAST_DAYS } from '../../domain/forecast';
 import { formatCount } from '../../domain/labels';
 import { PACKS_RANGE } from '../../domain/limits';
 import { getWarningDaysLeft } from '../../domain/shopping';
@@ -14,13 +15,11 @@ import { ListRow } from '../ListRow';
 import { Stepper } from '../Stepper';
 import { Text } from '../Text';
 
-const MAX_STATED_DAYS = 365;
-
 function describeSupply(capsule: ShoppingCapsule): string {
   if (capsule.status === 'archived') return 'Archived · returns to Today when bought';
   if (capsule.stock === 0) return 'Out of stock';
   const dayCount = Math.floor(getWarningDaysLeft(capsule));
-  if (dayCount > MAX_STATED_DAYS) return `${capsule.stock} left`;
+  if (dayCount > MAX_FORECAST_DAYS) return `${capsule.stock} left`;
   return `${capsule.stock} left · ${dayCount === 0 ? 'runs out today' : `about ${formatCount(dayCount, 'day')}`}`;
 }
 
@@ -37,7 +36,7 @@ export function ShoppingRow({
     <ListRow
       title={capsule.name}
       subtitle={describeSupply(capsule)}
-      value={estimateMinor === null ? 'No price' : formatter.formatMoney(estimateMinor)}
+      value={formatter.formatPrice(estimateMinor)}
       leading={<CapsuleThumbnail capsule={capsule} />}
       below={
         <Row gap="sm" isSpread isWrapping style={styles.quantity}>

@@ -5,8 +5,7 @@ import { shiftDate } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/types';
 import { useEnvironment } from '../../hooks/appContext';
 import type { TodayData } from '../../services/queries/today';
-import { CardList } from '../Card';
-import { CupRow } from '../CupRow';
+import { DayCupList } from '../CupRow';
 import { Column } from '../Layout';
 import { EmptyNote, UnpricedNote } from '../Note';
 import { SectionHeader } from '../SectionHeader';
@@ -37,11 +36,7 @@ export function DayCups({ date, cups, totals }: DayCupsProps): ReactElement {
       {cups.length === 0 ? (
         <EmptyNote text="Tap a capsule to log a cup." />
       ) : (
-        <CardList>
-          {cups.map((entry) => (
-            <CupRow key={entry.cup.id} heading="capsule" {...entry} />
-          ))}
-        </CardList>
+        <DayCupList cups={cups} />
       )}
     </>
   );

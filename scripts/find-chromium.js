@@ -1,12 +1,11 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+const { existsSync } = require('node:fs');
+const { delimiter, join } = require('node:path');
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
 /** Returns `CHROMIUM_PATH`, or the first Chromium on `PATH`. */
-export function findChromium(): string {
-  const searchPath: string = process.env.PATH ?? '';
-  const candidates = searchPath
+function findChromium() {
+  const candidates = (process.env.PATH ?? '')
     .split(delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
   const path = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
@@ -14,3 +13,5 @@ export function findChromium(): string {
     throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);
   return path;
 }
+
+module.exports = { findChromium };
