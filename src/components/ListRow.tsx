@@ -16,7 +16,7 @@ interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'a
   trailing?: ReactNode;
   /** Shown below the subtitle. */
   children?: ReactNode;
-  /** Shown below the whole row, across its width. */
+  /** Controls below the whole row, across its width. Only for a row without `onPress`. */
   below?: ReactNode;
   /** The accessible name; by default the title, subtitle and value. */
   label?: string;
@@ -75,7 +75,6 @@ export function ListRow(props: ListRowProps): ReactElement {
       {...accessibilityProps}
     >
       {content}
-      {below}
     </Touchable>
   );
 }

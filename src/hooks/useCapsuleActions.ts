@@ -1,7 +1,7 @@
 import type { Verdict } from '../domain/types';
 import { deleteCapsule, setCapsuleStatus, setVerdict } from '../services/capsules';
 import { loadCapsuleDetail, type CapsuleDetail } from '../services/queries/capsuleDetail';
-import type { CapsuleSummary } from '../services/queries/capsules';
+import { loadCapsules, type CapsuleSummary } from '../services/queries/capsules';
 import { useEnvironment, useServices, useSheets, useShowSnackbar } from './appContext';
 import { useRunAction } from './useAction';
 import { useQuery } from './useQuery';
@@ -19,6 +19,10 @@ export interface CapsuleActions {
 /** Null when the capsule no longer exists. */
 export function useCapsuleDetail(capsuleId: string): CapsuleDetail | null {
   return useQuery(loadCapsuleDetail, capsuleId);
+}
+
+export function useIsArchived(capsuleId: string): boolean {
+  return useQuery(loadCapsules, capsuleId)[0]?.status === 'archived';
 }
 
 export function useCapsuleActions({ id, name, cupCount }: CapsuleSummary): CapsuleActions {

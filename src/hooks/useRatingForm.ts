@@ -3,7 +3,7 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { ratingFormSchema, type RatingInput } from '../domain/forms';
 import type { Method } from '../domain/types';
-import { loadCapsuleDetail } from '../services/queries/capsuleDetail';
+import { loadRatings } from '../services/queries/capsuleDetail';
 import { rateCapsule, removeRating } from '../services/ratings';
 import { useServices, useShowSnackbar } from './appContext';
 import type { SheetProps } from './sheetTypes';
@@ -26,7 +26,7 @@ export function useRatingForm({ params, close, setDirty }: SheetProps<'rate'>): 
   const services = useServices();
   const runAction = useRunAction();
   const showSnackbar = useShowSnackbar();
-  const ratings = useInitialQuery(loadCapsuleDetail, capsule.id)?.ratings ?? [];
+  const ratings = useInitialQuery(loadRatings, capsule.id);
 
   function getStoredValues(method: Method): RatingInput {
     const rating = ratings.find((candidate) => candidate.method === method);

@@ -4,8 +4,8 @@ import type { Platform } from '../platform';
 import { openServiceContext, type OpenResult } from '../services/context';
 
 /**
- * The driver refuses to open a database twice, and Android can mount the app again in the same
- * JavaScript runtime, so an open context is kept for as long as its platform.
+ * Android can mount the app again in the same JavaScript runtime. Reusing the context keeps one set
+ * of queues, so that the launch cleanup waits for a restore that is still running.
  */
 const openResults = new WeakMap<Platform, OpenResult>();
 

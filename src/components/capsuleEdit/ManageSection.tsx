@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAppNavigation } from '../../hooks/appContext';
-import { useCapsuleActions, useCapsuleDetail } from '../../hooks/useCapsuleActions';
+import { useCapsuleActions, useIsArchived } from '../../hooks/useCapsuleActions';
 import type { CapsuleSummary } from '../../services/queries/capsules';
 import { CardList } from '../Card';
 import { IconBadge } from '../IconBadge';
@@ -18,7 +18,7 @@ export function ManageSection({ capsule, onDeleted }: ManageSectionProps): React
   const navigation = useAppNavigation();
   const actions = useCapsuleActions(capsule);
   // The form can stay open after archiving, when the user keeps unsaved edits.
-  const isArchived = useCapsuleDetail(capsule.id)?.capsule.status === 'archived';
+  const isArchived = useIsArchived(capsule.id);
 
   async function archive(): Promise<void> {
     if (await actions.archive()) navigation.popToTop();

@@ -62,6 +62,11 @@ export function loadCupPage(
   return { items: cups.slice(0, limit), hasMore: cups.length > limit };
 }
 
+/** Best first. */
+export function loadRatings({ database }: ServiceContext, capsuleId: string): Rating[] {
+  return sortRatings(selectRatings(database, capsuleId));
+}
+
 /** Returns null when the capsule no longer exists. */
 export function loadCapsuleDetail(
   context: ServiceContext,
@@ -71,7 +76,7 @@ export function loadCapsuleDetail(
   if (!capsule) return null;
   return {
     capsule,
-    ratings: sortRatings(selectRatings(context.database, capsuleId)),
+    ratings: loadRatings(context, capsuleId),
     restocks: loadRestockPage(context, { capsuleId, limit: RECENT_RESTOCK_COUNT }),
     cups: loadCupPage(context, { capsuleId, limit: RECENT_CUP_COUNT }),
   };
