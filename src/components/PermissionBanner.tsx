@@ -7,8 +7,8 @@ import { Button } from './Button';
 /** Gives the reason before the system prompt, and leads to the system settings after a refusal. */
 export function PermissionBanner(): ReactElement | null {
   const permission = useNotificationPermission();
-  if (permission.obstacle === null) return null;
-  if (permission.obstacle === 'refused') {
+  if (permission.permissionIssue === null) return null;
+  if (permission.permissionIssue === 'refused') {
     return (
       <Banner
         icon="bellOff"

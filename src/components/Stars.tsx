@@ -12,9 +12,9 @@ export function describeStars(stars: number): string {
   return `${stars} of ${STARS_RANGE.max} stars`;
 }
 
-function Star({ isEarned, size }: { isEarned: boolean; size: number }): ReactElement {
+function Star({ isFilled, size }: { isFilled: boolean; size: number }): ReactElement {
   return (
-    <Icon name="star" size={size} color={isEarned ? 'star' : 'strongOutline'} isFilled={isEarned} />
+    <Icon name="star" size={size} color={isFilled ? 'star' : 'strongOutline'} isFilled={isFilled} />
   );
 }
 
@@ -23,7 +23,7 @@ export function Stars({ stars }: { stars: number }): ReactElement {
   return (
     <View style={styles.row}>
       {STAR_VALUES.map((value) => (
-        <Star key={value} isEarned={value <= stars} size={15} />
+        <Star key={value} isFilled={value <= stars} size={15} />
       ))}
     </View>
   );
@@ -47,7 +47,7 @@ export function StarInput({
           onPress={() => onChange(value)}
           style={styles.target}
         >
-          <Star isEarned={value <= stars} size={36} />
+          <Star isFilled={value <= stars} size={36} />
         </Touchable>
       ))}
     </View>

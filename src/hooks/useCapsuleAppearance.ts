@@ -62,12 +62,12 @@ export function usePhotoField(control: CapsuleControl, storedPhotoUri: string | 
 export function useColorField(control: CapsuleControl): ColorField {
   const services = useServices();
   const { openSheet } = useSheets();
-  const { visitUnlock } = useUnlockGate();
+  const { openUnlockScreen } = useUnlockGate();
   const { unlocked } = useQuery(loadSettings);
   const { value, onChange } = useController({ control, name: 'color' }).field;
 
   async function chooseCustomColor(): Promise<void> {
-    if (!unlocked) await visitUnlock('color');
+    if (!unlocked) await openUnlockScreen('color');
     if (!loadSettings(services).unlocked) return;
     const color = await openSheet('color', { color: value });
     if (color) onChange(color);

@@ -32,7 +32,7 @@ export interface CapsuleForm {
   /** Copies the pack size into the stock field until that field has been typed in. */
   handlePackSizeChange(text: string): void;
   handleStockChange(): void;
-  liftDiscardGuard(): void;
+  disableDiscardGuard(): void;
   save(): void;
 }
 
@@ -72,7 +72,7 @@ export function useCapsuleForm(capsuleId: string | undefined): CapsuleForm {
       createCapsuleFormSchema(formatter.currencySymbol, capsule?.stock ?? 0),
     ),
   });
-  const liftDiscardGuard = useScreenDiscardGuard(formState.isDirty);
+  const disableDiscardGuard = useScreenDiscardGuard(formState.isDirty);
   const { isSubmitted } = formState;
 
   async function writeCapsule(input: CapsuleInput): Promise<void> {
@@ -86,14 +86,14 @@ export function useCapsuleForm(capsuleId: string | undefined): CapsuleForm {
 
   async function save(input: CapsuleInput): Promise<void> {
     if (!(await submitOnce(() => runWithinLimit(() => writeCapsule(input))))) return;
-    liftDiscardGuard();
+    disableDiscardGuard();
     navigation.goBack();
   }
 
   return {
     control,
     capsule,
-    liftDiscardGuard,
+    disableDiscardGuard,
     handlePackSizeChange(text) {
       if (!wasStockTyped) setValue('stock', text.trim() || '0', { shouldValidate: isSubmitted });
     },

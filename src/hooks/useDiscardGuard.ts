@@ -3,16 +3,16 @@ import { useEffect, useRef } from 'react';
 
 import { useAppNavigation, useSheets } from './appContext';
 
-/** Asks before a screen with unsaved input is left. Returns a function that lifts the guard. */
+/** Asks before a screen with unsaved input is left. Returns a function that disables the guard. */
 export function useScreenDiscardGuard(isDirty: boolean): () => void {
   const navigation = useAppNavigation();
   const { askToDiscard } = useSheets();
-  const isLifted = useRef(false);
+  const isDisabled = useRef(false);
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLifted.current || (await askToDiscard())) navigation.dispatch(data.action);
+    if (isDisabled.current || (await askToDiscard())) navigation.dispatch(data.action);
   });
   return () => {
-    isLifted.current = true;
+    isDisabled.current = true;
   };
 }
 

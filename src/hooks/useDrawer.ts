@@ -26,7 +26,7 @@ export interface Drawer {
   sections: DrawerSection[];
   hasCapsules: boolean;
   /** False while no capsule has a rating or a verdict. */
-  hasOpinions: boolean;
+  hasRatingOrVerdict: boolean;
   isSearchable: boolean;
   toBuyCount: number;
   method: Method | null;
@@ -39,10 +39,10 @@ export function useDrawer(): Drawer {
   const capsules = useQuery(loadDrawer);
   const [selectedMethod, setMethod] = useState<Method | null>(null);
   const [query, setQuery] = useState('');
-  const hasOpinions = capsules.some(
+  const hasRatingOrVerdict = capsules.some(
     ({ ratings, verdict }) => ratings.length > 0 || verdict !== 'none',
   );
-  const method = hasOpinions ? selectedMethod : null;
+  const method = hasRatingOrVerdict ? selectedMethod : null;
 
   const entries = capsules
     .filter(({ name, maker }) => matchesQuery(`${name} ${maker ?? ''}`, query))
@@ -56,7 +56,7 @@ export function useDrawer(): Drawer {
   return {
     sections,
     hasCapsules: capsules.length > 0,
-    hasOpinions,
+    hasRatingOrVerdict,
     isSearchable: capsules.length > MAX_CAPSULES_WITHOUT_SEARCH || query !== '',
     toBuyCount: selectCapsulesToBuy(capsules, DEFAULT_HORIZON_DAYS).length,
     method,

@@ -7,8 +7,8 @@ import { useRunAction } from './useAction';
 import { useQuery } from './useQuery';
 
 export interface NotificationPermission {
-  /** What stands between the user and alerts that are on; null when nothing does. */
-  obstacle: 'notRequested' | 'refused' | null;
+  /** Why notifications cannot be sent while `alertsOn` is true; otherwise null. */
+  permissionIssue: 'notRequested' | 'refused' | null;
   requestPermission(): void;
   turnAlertsOff(): void;
   openSystemSettings(): void;
@@ -23,7 +23,7 @@ export function useNotificationPermission(): NotificationPermission {
   const missingPermission = wasRequested ? 'refused' : 'notRequested';
 
   return {
-    obstacle: alertsOn && hasPermission === false ? missingPermission : null,
+    permissionIssue: alertsOn && hasPermission === false ? missingPermission : null,
     requestPermission: () =>
       void runAction(
         () => requestNotificationPermission(services),

@@ -65,13 +65,13 @@ export function useOrderForm(quantities: OrderQuantity[]): OrderForm {
     defaultValues,
     resolver: valibotResolver(schema),
   });
-  const liftDiscardGuard = useScreenDiscardGuard(formState.isDirty);
+  const disableDiscardGuard = useScreenDiscardGuard(formState.isDirty);
   const pricing = useWatch({ control, name: 'pricing' });
   const parsed = v.safeParse(schema, useWatch({ control }));
 
   function save(order: Order): void {
     const offers = recordOrder(services, order);
-    liftDiscardGuard();
+    disableDiscardGuard();
     navigation.popToTop();
     showSnackbar(`${formatCount(order.lines.length, 'capsule')} restocked`);
     void offerRepricing(offers);

@@ -22,42 +22,42 @@ export interface Restore {
   restoreSnapshot(): void;
 }
 
-interface RestoreWording {
+interface RestoreTexts {
   title: string;
   message: string;
   confirmLabel: string;
   doneTitle: string;
 }
 
-const FILE_WORDING: RestoreWording = {
+const FILE_TEXTS: RestoreTexts = {
   title: 'Replace your data?',
   message: 'The backup replaces everything in Tazzina. You can undo this in Settings.',
   confirmLabel: 'Restore',
   doneTitle: 'Backup restored',
 };
 
-const UNDO_WORDING: RestoreWording = {
+const UNDO_TEXTS: RestoreTexts = {
   title: 'Undo the last restore?',
   message: 'Tazzina goes back to the data it had before. You can redo the restore afterwards.',
   confirmLabel: 'Undo restore',
   doneTitle: 'Restore undone',
 };
 
-const REDO_WORDING: RestoreWording = {
+const REDO_TEXTS: RestoreTexts = {
   title: 'Redo the restore?',
   message: 'Tazzina goes back to the data it had before the undo. You can undo this again.',
   confirmLabel: 'Redo restore',
   doneTitle: 'Restore redone',
 };
 
-function describeCaveats({ archivedNames, missingPhotoNames }: RestoreReport): string[] {
-  const caveats = archivedNames.length > 0 ? [describeArchivedCapsules(archivedNames)] : [];
+function describeWarnings({ archivedNames, missingPhotoNames }: RestoreReport): string[] {
+  const warnings = archivedNames.length > 0 ? [describeArchivedCapsules(archivedNames)] : [];
   if (missingPhotoNames.length > 0) {
-    caveats.push(
+    warnings.push(
       `Restored with color only, because the photo was missing: ${joinNames(missingPhotoNames)}.`,
     );
   }
-  return caveats;
+  return warnings;
 }
 
 export function useRestore(): Restore {
@@ -71,11 +71,8 @@ export function useRestore(): Restore {
     return [formatter.formatCount(capsuleCount, 'capsule'), formatter.formatCount(cupCount, 'cup')];
   }
 
-  async function confirmAndRestore(
-    pending: PendingRestore,
-    wording: RestoreWording,
-  ): Promise<void> {
-    const { doneTitle, ...dialog } = wording;
+  async function confirmAndRestore(pending: PendingRestore, texts: RestoreTexts): Promise<void> {
+    const { doneTitle, ...dialog } = texts;
     const backupDate = formatter.formatDate(toLocalDate(pending.data.exportedAt), 'dayMonthYear');
     const isConfirmed = await askToConfirm({
       ...dialog,
@@ -89,7 +86,7 @@ export function useRestore(): Restore {
 
     const report = await showProgress('Restoring…', () => restoreBackup(services, pending));
     const summary = `You now have ${joinNames(describeCounts(pending.restoredCounts))}.`;
-    void showMessage(doneTitle, [summary, ...describeCaveats(report)].join('\n\n'));
+    void showMessage(doneTitle, [summary, ...describeWarnings(report)].join('\n\n'));
   }
 
   async function restoreFromFile(): Promise<void> {
@@ -98,12 +95,12 @@ export function useRestore(): Restore {
     const pending = await showProgress('Checking the backup…', () =>
       prepareRestore(services, zipPath),
     );
-    await confirmAndRestore(pending, FILE_WORDING);
+    await confirmAndRestore(pending, FILE_TEXTS);
   }
 
   function restoreSnapshot(): Promise<void> {
     const pending = prepareSnapshotRestore(services);
-    return confirmAndRestore(pending, pending.isUndo ? UNDO_WORDING : REDO_WORDING);
+    return confirmAndRestore(pending, pending.isUndo ? UNDO_TEXTS : REDO_TEXTS);
   }
 
   async function runRestore(action: Action): Promise<void> {

@@ -5,7 +5,7 @@ import { useRunAction, type Action } from './useAction';
 
 export interface UnlockGate {
   /** Opens Unlock and resolves when the user is back, with or without a purchase. */
-  visitUnlock(reason: UnlockReason): Promise<void>;
+  openUnlockScreen(reason: UnlockReason): Promise<void>;
   /** Like `runAction`. At the active limit it opens Unlock, then tries `action` once more. */
   runWithinLimit(action: Action): Promise<boolean>;
 }
@@ -24,7 +24,7 @@ export function useUnlockGate(): UnlockGate {
   const navigation = useAppNavigation();
   const runAction = useRunAction();
 
-  function visitUnlock(reason: UnlockReason): Promise<void> {
+  function openUnlockScreen(reason: UnlockReason): Promise<void> {
     return new Promise((resolve) => {
       const unsubscribe = navigation.addListener('focus', () => {
         unsubscribe();
@@ -39,11 +39,11 @@ export function useUnlockGate(): UnlockGate {
     await runAction(async () => {
       didSucceed = await tryWithinLimit(action);
       if (didSucceed) return;
-      await visitUnlock('limit');
+      await openUnlockScreen('limit');
       didSucceed = await tryWithinLimit(action);
     });
     return didSucceed;
   }
 
-  return { visitUnlock, runWithinLimit };
+  return { openUnlockScreen, runWithinLimit };
 }

@@ -24,7 +24,7 @@ export function CapsuleEditScreen({ route }: ScreenProps<'CapsuleEdit'>): ReactE
         <IdentityFields control={control} />
       </Column>
       <StockFields form={form} />
-      {capsule && <ManageSection capsule={capsule} onDeleted={form.liftDiscardGuard} />}
+      {capsule && <ManageSection capsule={capsule} onDeleted={form.disableDiscardGuard} />}
     </FormScreen>
   );
 }

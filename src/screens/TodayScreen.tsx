@@ -13,7 +13,7 @@ import { Welcome } from '../components/today/Welcome';
 import { useEnvironment } from '../hooks/appContext';
 import { useToday, type Today } from '../hooks/useToday';
 
-function Log({ model }: { model: Today }): ReactElement {
+function LoggingContent({ model }: { model: Today }): ReactElement {
   const { tiles, restockNames, logDate } = model;
   return (
     <>
@@ -37,7 +37,11 @@ export function TodayScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={model.greeting} subtitle={formatter.formatDate(today, 'longDay')} />
-      {model.tiles.length > 0 || model.hasArchivedCapsules ? <Log model={model} /> : <Welcome />}
+      {model.tiles.length > 0 || model.hasArchivedCapsules ? (
+        <LoggingContent model={model} />
+      ) : (
+        <Welcome />
+      )}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ export interface RepricingOffer {
   cupCount: number;
 }
 
-function toScope({
+function buildScope({
   capsuleId,
   costMinor,
   sinceDate,
@@ -37,12 +37,12 @@ export function buildRepricingOffer(
   sinceDate: LocalDate | null,
 ): RepricingOffer | null {
   const costMinor = getCostPerCup(database, capsuleId);
-  const cupCount = countCupsToReprice(database, toScope({ capsuleId, costMinor, sinceDate }));
+  const cupCount = countCupsToReprice(database, buildScope({ capsuleId, costMinor, sinceDate }));
   return cupCount === 0 ? null : { capsuleId, costMinor, sinceDate, cupCount };
 }
 
 export function applyRepricing(context: ServiceContext, offers: RepricingOffer[]): void {
   commitChange(context, () => {
-    for (const offer of offers) updateCupCosts(context.database, toScope(offer));
+    for (const offer of offers) updateCupCosts(context.database, buildScope(offer));
   });
 }

@@ -58,7 +58,7 @@ export function DrawerControls({ drawer }: { drawer: Drawer }): ReactElement {
           }
         />
       )}
-      {drawer.hasOpinions ? (
+      {drawer.hasRatingOrVerdict ? (
         <ChipScroller
           label="Method"
           choices={FILTER_CHOICES}
