@@ -33,6 +33,9 @@ const SHEETS: { [Kind in SheetKind]: ComponentType<SheetProps<Kind>> } = {
   currency: CurrencySheet,
 };
 
+/** Sheets with sliders or wheels, where a touch on them must never count as a swipe to dismiss. */
+const SHEETS_WITHOUT_SWIPE: SheetKind[] = ['color', 'cup', 'date'];
+
 /** The time that iOS gets to dismiss the modal before it is presented again. */
 const REOPEN_DELAY_MS = 100;
 
@@ -54,7 +57,8 @@ export function SheetHost(): ReactElement {
   // The last content stays while the modal slides out.
   const [shownStack, setShownStack] = useState(stack);
   if (isOpen && !isClosing && shownStack !== stack) setShownStack(stack);
-  const topSheetId = shownStack.at(-1)?.id;
+  const topSheet = shownStack.at(-1);
+  const topSheetId = topSheet?.id;
 
   useEffect(() => {
     if (topSheetId !== undefined) Keyboard.dismiss();
@@ -76,7 +80,8 @@ export function SheetHost(): ReactElement {
     <ActionSheet
       ref={actionSheetRef}
       animated={!isMotionReduced}
-      gestureEnabled
+      gestureEnabled={topSheet !== undefined && !SHEETS_WITHOUT_SWIPE.includes(topSheet.kind)}
+      headerAlwaysVisible
       disableElevation
       defaultOverlayOpacity={0.45}
       containerStyle={styles.container}
