@@ -13,6 +13,9 @@ import { ListRow } from '../ListRow';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+/** At the default text size. With less room, the price button moves to the next line. */
+const MIN_CAPSULE_WIDTH = 160;
+
 export function CostRow({
   capsule,
   maxCostMinor,
@@ -22,7 +25,7 @@ export function CostRow({
 }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { formatter } = useEnvironment();
+  const { formatter, fontScale } = useEnvironment();
   const { openSheet } = useSheets();
   const { id: capsuleId, name, type, costPerCupMinor } = capsule;
   const kind = `${CAPSULE_TYPE_LABELS[type]}${capsule.status === 'archived' ? ' · Archived' : ''}`;
@@ -31,7 +34,7 @@ export function CostRow({
   if (costPerCupMinor === null) {
     return (
       <Row isWrapping style={styles.unpricedRow}>
-        <View style={styles.unpricedCapsule}>
+        <View style={[styles.unpricedCapsule, { flexBasis: MIN_CAPSULE_WIDTH * fontScale }]}>
           <ListRow
             title={name}
             subtitle={kind}
@@ -99,6 +102,6 @@ const useStyles = createThemedStyles((colors) => ({
   genuine: { backgroundColor: colors.primary },
   compatible: { backgroundColor: colors.tertiary },
   unpricedRow: { gap: 0, justifyContent: 'flex-end' },
-  unpricedCapsule: { flexGrow: 1, flexBasis: 160 },
+  unpricedCapsule: { flexGrow: 1, flexShrink: 1 },
   priceButton: { marginRight: SPACING.lg, marginVertical: SPACING.md },
 }));
