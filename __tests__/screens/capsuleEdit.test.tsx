@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { logCup } from '../../src/services/cups';
 import { updateSettings } from '../../src/services/settings';
 import {
+  advanceTimers,
   choose,
   createInstallation,
   expectLabel,
@@ -228,6 +229,20 @@ describe('photos', () => {
     await press(buttonName, 'Save');
 
     expect(platform.photoPicker.pickPhoto).toHaveBeenCalledWith(source, 800);
+    expect(listStoredPhotos(platform)).toEqual([platform.nextPhoto]);
+  });
+
+  test('Save waits for a photo that is still being resized', async () => {
+    const { platform } = await openNewForm();
+    const path = platform.writePickedFile(platform.nextPhoto, 'jpg');
+    platform.photoPicker.pickPhoto.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 2000, { status: 'picked', path })),
+    );
+    await fill({ Name: 'Roma' });
+
+    await press('Choose photo', 'Save');
+    await advanceTimers(2000);
+
     expect(listStoredPhotos(platform)).toEqual([platform.nextPhoto]);
   });
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import type { PhotoSource } from '../platform/photos';
@@ -16,6 +16,8 @@ export interface PhotoField {
   notice: string | null;
   choosePhoto(source: PhotoSource): void;
   removePhoto(): void;
+  /** Resolves when no picked photo is being resized any more. */
+  waitUntilIdle(): Promise<unknown>;
 }
 
 export interface ColorField {
@@ -32,6 +34,8 @@ export function usePhotoField(control: CapsuleControl, storedPhotoUri: string | 
   const runAction = useRunAction();
   const { value, onChange } = useController({ control, name: 'photo' }).field;
   const [notice, setNotice] = useState<string | null>(null);
+
+  const pendingPick = useRef<Promise<unknown>>(Promise.resolve());
 
   async function choosePhoto(source: PhotoSource): Promise<void> {
     setNotice(null);
@@ -53,8 +57,10 @@ export function usePhotoField(control: CapsuleControl, storedPhotoUri: string | 
   return {
     photoUri: getPhotoUri(),
     notice,
-    choosePhoto: (source) =>
-      void runAction(() => choosePhoto(source), 'The photo could not be added'),
+    choosePhoto(source) {
+      pendingPick.current = runAction(() => choosePhoto(source), 'The photo could not be added');
+    },
+    waitUntilIdle: () => pendingPick.current,
     removePhoto: () => onChange({ kind: 'none' }),
   };
 }

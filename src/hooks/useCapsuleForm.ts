@@ -19,6 +19,7 @@ import {
 import { loadSettings } from '../services/queries/settings';
 import { useAppNavigation, useEnvironment, useServices } from './appContext';
 import { useSubmitOnce } from './useAction';
+import { usePhotoField, type PhotoField } from './useCapsuleAppearance';
 import { useScreenDiscardGuard } from './useDiscardGuard';
 import { useInitialQuery } from './useQuery';
 import { useUnlockGate } from './useUnlockGate';
@@ -29,6 +30,7 @@ export interface CapsuleForm {
   control: CapsuleControl;
   /** The capsule as it was when the form opened; undefined for a new one. */
   capsule: CapsuleSummary | undefined;
+  photo: PhotoField;
   /** Copies the pack size into the stock field until that field has been typed in. */
   handlePackSizeChange(text: string): void;
   handleStockChange(): void;
@@ -72,6 +74,7 @@ export function useCapsuleForm(capsuleId: string | undefined): CapsuleForm {
       createCapsuleFormSchema(formatter.currencySymbol, capsule?.stock ?? 0),
     ),
   });
+  const photo = usePhotoField(control, capsule?.photoUri ?? null);
   const disableDiscardGuard = useScreenDiscardGuard(formState.isDirty);
   const { isSubmitted } = formState;
 
@@ -93,11 +96,12 @@ export function useCapsuleForm(capsuleId: string | undefined): CapsuleForm {
   return {
     control,
     capsule,
+    photo,
     disableDiscardGuard,
     handlePackSizeChange(text) {
       if (!wasStockTyped) setValue('stock', text.trim() || '0', { shouldValidate: isSubmitted });
     },
     handleStockChange: () => setWasStockTyped(true),
-    save: () => void handleSubmit(save)(),
+    save: () => void photo.waitUntilIdle().then(() => handleSubmit(save)()),
   };
 }

@@ -20,7 +20,7 @@ export function CapsuleEditScreen({ route }: ScreenProps<'CapsuleEdit'>): ReactE
       footer={<Button label="Save" onPress={form.save} />}
     >
       <Column gap="lg">
-        <AppearanceCard control={control} storedPhotoUri={capsule?.photoUri ?? null} />
+        <AppearanceCard control={control} photo={form.photo} />
         <IdentityFields control={control} />
       </Column>
       <StockFields form={form} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { parseInteger } from '../../domain/inputSchemas';
 
-import { usePhotoField } from '../../hooks/useCapsuleAppearance';
+import type { PhotoField } from '../../hooks/useCapsuleAppearance';
 import type { CapsuleControl } from '../../hooks/useCapsuleForm';
 import { useTileWidth } from '../../hooks/useLayout';
 import { RADII } from '../../theme/tokens';
@@ -16,14 +16,14 @@ import { Column, Row } from '../Layout';
 
 interface AppearanceCardProps {
   control: CapsuleControl;
-  storedPhotoUri: string | null;
+  photo: PhotoField;
 }
 
 /** The live preview of the tile, with the photo buttons beside it. */
-export function AppearanceCard({ control, storedPhotoUri }: AppearanceCardProps): ReactElement {
+export function AppearanceCard({ control, photo }: AppearanceCardProps): ReactElement {
   const width = useTileWidth();
   const [name, color, stock] = useWatch({ control, name: ['name', 'color', 'stock'] });
-  const { photoUri, notice, choosePhoto, removePhoto } = usePhotoField(control, storedPhotoUri);
+  const { photoUri, notice, choosePhoto, removePhoto } = photo;
   return (
     <Card style={styles.card}>
       <Row gap="md" isWrapping style={styles.row}>
